@@ -1,3 +1,4 @@
+export * from './contract/attachments';
 export * from './contract/common';
 export * from './contract/delegations';
 export * from './contract/endpoint';
@@ -5,6 +6,8 @@ export * from './contract/form-data';
 export * from './contract/forms';
 export * from './contract/notifications';
 export * from './contract/people';
+export * from './contract/payroll';
+export * from './contract/people-import';
 export * from './contract/problems';
 export * from './contract/profile';
 export * from './contract/sign-in';
