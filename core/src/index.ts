@@ -1,4 +1,5 @@
 export * from './contract/attachments';
+export * from './contract/audit';
 export * from './contract/common';
 export * from './contract/delegations';
 export * from './contract/endpoint';
@@ -12,6 +13,7 @@ export * from './contract/problems';
 export * from './contract/profile';
 export * from './contract/sign-in';
 export * from './contract/steps';
+export * from './contract/system';
 export * from './contract/timeline';
 export * from './contract/units';
 export * from './search-key';

@@ -35,6 +35,8 @@ export interface OrgScope {
   now: Date;
   /** In the organisation's time zone. */
   today: CalendarDate;
+  /** Where people reach this server, for links. It has no slash at the end. */
+  publicUrl: string;
   announce(announcement: Announcement): void;
   /** For effects outside the database. A failure is logged and never fails the request. */
   afterCommit(effect: () => Promise<void>): void;

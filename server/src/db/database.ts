@@ -1,0 +1,164 @@
+import { Refusal } from '@hr-approval/core';
+import { sql, type Kysely } from 'kysely';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+
+import { Announcements, type AnnouncementListener } from './announcements';
+import { borrow, queryBuilder, type SendQuery } from './connection';
+import type { Announcement, Caller, OrgScope, Scope } from './scope';
+import type { Tables } from './tables';
+import { transact, type Mode, type Transaction } from './transaction';
+
+export interface DatabaseOptions {
+  logger: Logger;
+  publicUrl: string;
+  clock?: () => Date;
+}
+
+interface OrgEntry {
+  orgId: string;
+  mode: Mode;
+  now?: Date;
+}
+
+interface TokenEntry {
+  tokenHash: string;
+  mode: Mode;
+  /** Transactions of one person with the same id run one after the other, and later ones find the first's reply. */
+  replayId?: string;
+}
+
+export interface Replay {
+  sealedReply: Buffer | null;
+  keep(sealedReply: Buffer): void;
+}
+
+type Entry = Partial<OrgEntry & TokenEntry> & { mode: Mode; userId?: string };
+type Entered = Pick<OrgScope, 'org' | 'today'> & { caller: Caller | null; sealedReply: string | null };
+type Work<S, T> = (scope: S) => T | Promise<T>;
+
+/** The only way to the data. Never open a transaction inside another: the embedded database has one connection. */
+export class Database {
+  /** Single statements outside any organisation, which see only the tables that have no tenant. */
+  readonly unscoped: Kysely<Tables>;
+  readonly announcements: Announcements;
+  private readonly runningEffects = new Set<Promise<void>>();
+
+  constructor(
+    private readonly pool: pg.Pool,
+    private readonly options: DatabaseOptions,
+    private readonly afterClose?: () => Promise<void>,
+  ) {
+    const send: SendQuery = async (text, values) => {
+      const connection = await borrow(pool);
+      return connection.send<never>(text, values).finally(connection.release);
+    };
+    this.unscoped = queryBuilder(send);
+    this.announcements = new Announcements(send, options.logger);
+  }
+
+  asPerson<T>(entry: OrgEntry & { userId: string }, work: Work<Scope, T>): Promise<T> {
+    return this.enter(entry, (scope) => work(scope as Scope));
+  }
+
+  asTokenHolder<T>(entry: TokenEntry, work: (scope: Scope, replay: Replay) => T | Promise<T>): Promise<T> {
+    return this.enter(entry, (scope, replay) => work(scope as Scope, replay));
+  }
+
+  inOrganisation<T>(entry: OrgEntry, work: Work<OrgScope, T>): Promise<T> {
+    return this.enter(entry, work);
+  }
+
+  /** `insert` adds the organisation's row, in the same transaction as `work`. */
+  inNewOrganisation<T>(orgId: string, insert: Work<Kysely<Tables>, unknown>, work: Work<OrgScope, T>): Promise<T> {
+    return this.enter({ orgId, mode: 'restructure' }, work, insert);
+  }
+
+  /** One transaction with no tenant set and no lock, for backup and restore, which set `app.org_id` themselves. */
+  acrossOrganisations<T>(mode: 'read' | 'write', work: Work<Kysely<Tables>, T>): Promise<T> {
+    return transact(this.pool, mode, async ({ send }) => work(queryBuilder(send)));
+  }
+
+  async organisationIds(): Promise<string[]> {
+    const rows = await this.unscoped.selectFrom('organisations').select('id').orderBy('id').execute();
+    return rows.map(({ id }) => id);
+  }
+
+  async ping(): Promise<void> {
+    await sql`select 1`.execute(this.unscoped);
+  }
+
+  /** Returns the function that stops listening. */
+  onAnnouncement(listener: AnnouncementListener): () => void {
+    return this.announcements.subscribe(listener);
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(this.runningEffects);
+    await this.announcements.close();
+    await this.pool.end();
+    await this.afterClose?.();
+  }
+
+  private async enter<T>(
+    entry: Entry,
+    work: (scope: OrgScope, replay: Replay) => T | Promise<T>,
+    prepare?: Work<Kysely<Tables>, unknown>,
+  ): Promise<T> {
+    const outcome = await transact(this.pool, entry.mode, async (tx) => {
+      const db = queryBuilder(tx.send);
+      if (prepare) await prepare(db);
+      const now = entry.now ?? this.options.clock?.() ?? new Date();
+      const { org, today, caller, sealedReply } = await enterScope(tx, entry, now);
+
+      const announcements: Announcement[] = [];
+      const effects: (() => Promise<void>)[] = [];
+      const scope: OrgScope = {
+        db,
+        org,
+        now,
+        today,
+        publicUrl: this.options.publicUrl,
+        announce: (announcement) => void announcements.push(announcement),
+        afterCommit: (effect) => void effects.push(effect),
+        ...(caller && { caller }),
+      };
+      const result = await work(scope, {
+        sealedReply: sealedReply ? Buffer.from(sealedReply, 'base64') : null,
+        keep: (reply) =>
+          tx.sendAhead('insert into idempotency_keys (org_id, id, sealed_reply) values ($1, $2, $3)', [
+            org.id,
+            `${caller?.id}${entry.replayId}`,
+            reply,
+          ]),
+      });
+      return { result, orgId: org.id, announcements, effects };
+    });
+
+    this.announcements.publish(outcome.orgId, outcome.announcements);
+    outcome.effects.forEach((effect) => this.startEffect(effect));
+    return outcome.result;
+  }
+
+  private startEffect(effect: () => Promise<void>): void {
+    const running: Promise<void> = Promise.resolve()
+      .then(effect)
+      .catch((error: unknown) => this.options.logger.error({ err: error }, 'An effect after a commit failed'))
+      .finally(() => this.runningEffects.delete(running));
+    this.runningEffects.add(running);
+  }
+}
+
+async function enterScope({ send }: Transaction, entry: Entry, now: Date): Promise<Entered> {
+  const { rows } = await send<{ entered: Entered | null }>('select enter_scope($1, $2, $3, $4, $5, $6) as entered', [
+    entry.tokenHash,
+    entry.orgId,
+    entry.userId,
+    entry.mode,
+    now.toISOString(),
+    entry.replayId,
+  ]);
+  if (rows[0]?.entered) return rows[0].entered;
+  if (entry.tokenHash || entry.userId) throw new Refusal('unauthenticated', 'This sign-in has ended. Sign in again.');
+  throw new Refusal('not_found', 'There is no such organisation.');
+}

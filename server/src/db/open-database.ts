@@ -1,0 +1,64 @@
+import pg from 'pg';
+
+import { columnTypes } from './connection';
+import { Database, type DatabaseOptions } from './database';
+import { DatabaseUnavailable } from './errors';
+import { migrate } from './migrate';
+
+/** A PostgreSQL server, the embedded database in a folder, or the embedded database in memory. */
+export type DatabaseLocation = { url: string; poolSize?: number } | { dataDir: string } | 'memory';
+
+// Compiling costs more than any of these short queries saves.
+const sessionSettings = `set jit = off; set timezone = 'UTC'; set datestyle = 'ISO'`;
+const connectTimeoutMs = 3000;
+const queueTimeoutMs = 30_000;
+
+/** The pool has one time-out for both connecting and queueing, but an unreachable server should fail sooner. */
+class ImpatientClient extends pg.Client {
+  constructor(config?: pg.ClientConfig) {
+    super({ ...config, connectionTimeoutMillis: connectTimeoutMs });
+  }
+}
+
+/** Connects and migrates. Both kinds of database are driven through `pg`, so values and errors look the same. */
+export async function openDatabase(location: DatabaseLocation, options: DatabaseOptions): Promise<Database> {
+  if (location !== 'memory' && 'url' in location) {
+    const config = { connectionString: location.url, keepAlive: true, application_name: 'hr-approval' };
+    const poolConfig = { ...config, Client: ImpatientClient, max: location.poolSize, pipeline: true };
+    const database = new Database(await migratedPool({ ...poolConfig, idleTimeoutMillis: 300_000 }), options);
+    await database.announcements.shareThrough({ ...config, connectionTimeoutMillis: connectTimeoutMs });
+    return database;
+  }
+
+  const { startInMemory, startOnDisk } = await import('./embedded');
+  const embedded = await (location === 'memory' ? startInMemory() : startOnDisk(location.dataDir));
+  try {
+    return new Database(await migratedPool({ ...embedded.poolConfig, pipeline: true }), options, embedded.close);
+  } catch (error) {
+    await embedded.close();
+    throw error;
+  }
+}
+
+async function migratedPool(config: pg.PoolConfig): Promise<pg.Pool> {
+  let role: string | null = null;
+  const pool = new pg.Pool({
+    ...config,
+    types: columnTypes,
+    connectionTimeoutMillis: queueTimeoutMs,
+    onConnect: (client) => client.query(`${sessionSettings}; ${role ? `set role ${pg.escapeIdentifier(role)}` : ''}`),
+  });
+  // The pool drops an idle connection that breaks, and the next query reports the outage.
+  pool.on('error', () => undefined);
+
+  try {
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new DatabaseUnavailable(error);
+    });
+    role = await migrate(client).finally(() => client.release());
+    return pool;
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+}

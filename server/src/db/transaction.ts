@@ -1,0 +1,67 @@
+import type { Endpoint } from '@hr-approval/core';
+import type pg from 'pg';
+
+import { borrow, type SendQuery } from './connection';
+import { sqlState } from './errors';
+
+export type Mode = NonNullable<Endpoint['mode']>;
+
+export interface Transaction {
+  send: SendQuery;
+  /** Sends a statement without waiting for it. The transaction fails if it does. */
+  sendAhead(text: string, values?: readonly unknown[]): void;
+}
+
+const deadlock = '40P01';
+const maxAttempts = 5;
+
+/** Runs `work` in one transaction, again from the start if it loses a deadlock. */
+export async function transact<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction) => Promise<T>): Promise<T> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await transactOnce(pool, mode, work);
+    } catch (error) {
+      if (sqlState(error) !== deadlock || attempt === maxAttempts) throw error;
+    }
+  }
+}
+
+async function transactOnce<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction) => Promise<T>): Promise<T> {
+  const connection = await borrow(pool);
+  const unawaited: Promise<unknown>[] = [];
+  let open = true;
+
+  // A straggler must never run on the connection once it serves someone else.
+  const send: SendQuery = (text, values) =>
+    open ? connection.send(text, values) : Promise.reject(new Error('The transaction has ended.'));
+  const sendAhead: Transaction['sendAhead'] = (text, values) => {
+    const sent = send(text, values);
+    sent.catch(() => undefined);
+    unawaited.push(sent);
+  };
+  const end = (statement: 'commit' | 'rollback'): Promise<pg.QueryResult> => {
+    open = false;
+    const ended = connection.send<object>(statement);
+    ended.then(connection.release, connection.release);
+    return ended;
+  };
+
+  let result: T;
+  try {
+    // A read sees one snapshot, so a form and its timeline always agree.
+    sendAhead(
+      mode === 'read' ? 'begin isolation level repeatable read read only' : 'begin isolation level read committed',
+    );
+    result = await work({ send, sendAhead });
+  } catch (error) {
+    void end('rollback');
+    throw error;
+  }
+
+  const committed = end('commit');
+  await Promise.all(unawaited);
+  if (mode !== 'read' && (await committed).command !== 'COMMIT') {
+    throw new Error('The transaction was rolled back, because an earlier statement failed.');
+  }
+  return result;
+}

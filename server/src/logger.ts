@@ -1,0 +1,30 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+import { sqlState, violatedConstraint } from './db/errors';
+
+/** A database error's other fields quote the row, and its message can quote a value, so only its codes are kept. */
+function describeError(error: unknown): object {
+  if (!(error instanceof Error)) return { message: String(error) };
+  const state = sqlState(error);
+  const quotesValue = state?.startsWith('22');
+  return {
+    type: error.name,
+    message: quotesValue ? 'The database refused a value' : error.message,
+    code: (error as NodeJS.ErrnoException).code,
+    constraint: violatedConstraint(error),
+    stack: error.stack?.split('\n').filter((line) => line.startsWith('    at ')),
+  };
+}
+
+/** One JSON object on each line. */
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino(
+    {
+      level,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: (label) => ({ level: label }) },
+      serializers: { err: describeError },
+    },
+    destination,
+  );
+}

@@ -1,0 +1,60 @@
+import { resolve } from 'node:path';
+
+import { z } from 'zod';
+
+import { OperatorError } from './operator-error';
+
+function wholeNumber(min: number, max: number): z.ZodType<number> {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+}
+
+const onOrOff = z.stringbool({ error: 'must be true or false' }).default(false);
+const logLevels = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+const settingsSchema = z
+  .object({
+    PORT: wholeNumber(0, 65535).default(8443),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z
+      .url({ protocol: /^https$/, error: 'must be an https address, such as https://hr.example.com', abort: true })
+      .transform((text) => new URL(text))
+      .refine((url) => url.href === `${url.origin}/`, 'must be only https://host or https://host:port, with no path')
+      .transform((url) => url.origin)
+      .optional(),
+    DATA_DIR: z
+      .string()
+      .default('data')
+      .transform((path) => resolve(path)),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+      .optional(),
+    DATABASE_POOL_SIZE: wholeNumber(1, 1000).default(10),
+    TLS_CERT: z.string().optional(),
+    TLS_KEY: z.string().optional(),
+    BEHIND_PROXY: onOrOff,
+    RATE_LIMIT: wholeNumber(0, 1_000_000_000).default(6000),
+    LOG_LEVEL: z.enum(logLevels, { error: `must be one of ${logLevels.join(', ')}` }).optional(),
+  })
+  .superRefine((settings, context) => {
+    const refuse = (name: string, message: string): void => context.addIssue({ code: 'custom', path: [name], message });
+    if (settings.TLS_CERT && !settings.TLS_KEY) refuse('TLS_KEY', 'must be set together with TLS_CERT');
+    if (settings.TLS_KEY && !settings.TLS_CERT) refuse('TLS_CERT', 'must be set together with TLS_KEY');
+    if (settings.BEHIND_PROXY && !settings.PUBLIC_URL) refuse('PUBLIC_URL', 'must be set when BEHIND_PROXY is on');
+    if (settings.BEHIND_PROXY && settings.TLS_CERT) refuse('TLS_CERT', 'has no use when BEHIND_PROXY is on');
+  });
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** An empty variable counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const result = settingsSchema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+  if (result.success) return result.data;
+  const faults = new Set(result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`));
+  throw new OperatorError(`${[...faults].join('; ')}.`);
+}
+
+export function publicUrlOf(settings: Settings, port = settings.PORT): string {
+  return settings.PUBLIC_URL ?? new URL(`https://localhost:${port}`).origin;
+}
