@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { column, space } from '@/constants/theme';
+import { useOnline } from '@/hooks/use-online';
+import type { PagedItems } from '@/hooks/use-paged-list';
+
+import { FailureNotice } from './notice';
+import { usePullToRefresh } from './screen';
+import { LoadingState, ResourceState } from './states';
+
+interface PagedListProps<Item> {
+  list: PagedItems<Item>;
+  renderItem(item: Item, index: number): ReactElement;
+  /** Shown only when the server has said that the list is empty. */
+  empty: ReactElement;
+  /** Scrolls with the list, and stays mounted while it loads or fails. */
+  header?: ReactNode;
+  /** The default is the item's `id`. */
+  keyOf?(item: Item): string;
+  /** For rows that draw their own rule, in place of cards with a gap. */
+  ruled?: boolean;
+}
+
+const idOf = (item: unknown): string => String((item as { id: unknown }).id);
+
+export function PagedList<Item>({ list, renderItem, empty, header, keyOf, ruled }: PagedListProps<Item>): ReactElement {
+  const online = useOnline();
+  const refreshControl = usePullToRefresh(list.refresh);
+  // Offline, the banner already says that these rows are from earlier.
+  const staleError = online && list.items.length > 0 ? list.error : undefined;
+
+  return (
+    <FlatList
+      data={list.items}
+      keyExtractor={keyOf ?? idOf}
+      renderItem={({ item, index }) => <View style={!ruled && styles.spaced}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={
+        header || staleError ? (
+          <View style={styles.header}>
+            {header}
+            <FailureNotice error={staleError} onRetry={list.refresh} />
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={list.loading || list.error ? <ResourceState resource={list} /> : empty}
+      ListFooterComponent={
+        list.hasMore && online ? (
+          list.error ? (
+            <FailureNotice error={list.error} onRetry={list.loadMore} />
+          ) : (
+            <LoadingState small />
+          )
+        ) : null
+      }
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={2}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...column, flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { gap: space.sm, paddingBottom: space.sm },
+  spaced: { paddingBottom: space.md },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+
+export interface LeaveGuard {
+  /** Show `<DiscardSheet guard={guard} />`, which asks while this is true. */
+  asking: boolean;
+  stay(): void;
+  leave(): void;
+  /** Call before navigating away after a save. */
+  release(): void;
+}
+
+/** Asks before a screen with unsaved changes is left. */
+export function useLeaveGuard(unsaved: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const released = useRef(false);
+  const [resume, setResume] = useState<(() => void) | null>(null);
+
+  usePreventRemove(unsaved, ({ data }) => {
+    const proceed = (): void => navigation.dispatch(data.action);
+    if (released.current) proceed();
+    else setResume(() => proceed);
+  });
+
+  useEffect(() => {
+    if (unsaved) released.current = false;
+    if (!unsaved || Platform.OS !== 'web') return;
+    const warn = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
+  }, [unsaved]);
+
+  return {
+    asking: resume !== null,
+    stay: () => setResume(null),
+    leave() {
+      setResume(null);
+      resume?.();
+    },
+    release() {
+      released.current = true;
+    },
+  };
+}

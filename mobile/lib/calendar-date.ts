@@ -1,0 +1,12 @@
+import type { CalendarDate } from '@hr-approval/core';
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** Noon on the phone's own clock, which is the same day in every time zone and across clock changes. */
+export function toLocalNoon(date: CalendarDate): Date {
+  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
+  return new Date(year, month - 1, day, 12);
+}
+
+export function fromLocalDate(date: Date): CalendarDate {
+  return lightFormat(date, 'yyyy-MM-dd');
+}

@@ -1,0 +1,4 @@
+export { common } from './common';
+export { problems } from './problems';
+export { signIn } from './sign-in';
+export { words } from './words';
