@@ -1,6 +1,15 @@
 /** Every kind of entry in the audit log. */
 export const auditActions = [
   'organisation.created',
+  'chain.saved',
+  'holiday.added',
+  'holiday.changed',
+  'holiday.removed',
+  'holidays.imported',
+  'settings.changed',
+  'entitlement.set',
+  'entitlements.filled',
+  'year.opened',
   // One line for each action.
 ] as const;
 export type AuditAction = (typeof auditActions)[number];

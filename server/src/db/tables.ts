@@ -58,6 +58,14 @@ interface FormTypes extends Identified {
   version: Generated<number>;
 }
 
+interface ChainVersions extends Owned {
+  form_type_id: string;
+  version: number;
+  steps: unknown;
+  saved_at: Instant;
+  saved_by: string | null;
+}
+
 interface Holidays extends Identified {
   date: CalendarDate;
   name: string;
@@ -222,6 +230,7 @@ export interface Tables {
   units: Units;
   users: Users;
   form_types: FormTypes;
+  chain_versions: ChainVersions;
   holidays: Holidays;
   leave_balances: LeaveBalances;
   delegations: Delegations;

@@ -1,4 +1,6 @@
 import { authRoutes } from '../auth/routes';
+import { chainRoutes } from '../chains/routes';
+import { entitlementRoutes } from '../entitlements/routes';
 import type { Api } from './api';
 import { systemRoutes } from './system-routes';
 
@@ -6,5 +8,7 @@ import { systemRoutes } from './system-routes';
 export const features: ((api: Api) => void)[] = [
   systemRoutes,
   authRoutes,
+  chainRoutes,
+  entitlementRoutes,
   // One line for each feature.
 ];

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { recordAudit } from '../audit/record-audit';
 import { issueInvitation, type Invitation } from '../auth/access-service';
+import { recordFirstChains } from '../chains/chain-service';
 import type { Database } from '../db/database';
 import { violatedConstraint } from '../db/errors';
 import {
@@ -64,6 +65,7 @@ export async function createOrganisation(database: Database, input: NewOrganisat
           insertFormType(scope, { kind: 'disciplinary', name: 'Disciplinary', steps: [hrStep] }),
           insertFirstAdministrator(scope, { name: adminName, login: adminLogin, locale: adminLocale }),
         ]);
+        await recordFirstChains(scope);
         await recordAudit(scope, {
           action: 'organisation.created',
           targetId: organisation.id,
