@@ -7,6 +7,7 @@ import { buildApp, type AppOptions } from './http/app';
 import { listen } from './http/listener';
 import type { Services } from './services';
 import { publicUrlOf, type Settings } from './settings';
+import { openFileStore } from './storage/file-store';
 
 export interface ServerOptions extends AppOptions {
   settings: Settings;
@@ -39,7 +40,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const publicUrl = publicUrlOf(settings, listener.port);
     const location = options.inMemory ? 'memory' : databaseLocation(settings);
     database = await openDatabase(location, { logger, publicUrl, clock });
-    const services: Services = { database, settings, logger, publicUrl };
+    const services: Services = { database, files: await openFileStore(settings), settings, logger, publicUrl };
     await options.prepare?.(services);
 
     const { app, api } = await buildApp(services, options);

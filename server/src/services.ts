@@ -2,10 +2,12 @@ import type { Logger } from 'pino';
 
 import type { Database } from './db/database';
 import type { Settings } from './settings';
+import type { FileStore } from './storage/file-store';
 
 /** What features depend on. One of each is made when the server starts. */
 export interface Services {
   database: Database;
+  files: FileStore;
   settings: Settings;
   logger: Logger;
   /** `PUBLIC_URL`, or the local address when that is unset. */

@@ -34,6 +34,13 @@ const settingsSchema = z
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
     BEHIND_PROXY: onOrOff,
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: z
+      .url({ protocol: /^https?$/, error: 'must be an address, such as https://s3.example.com' })
+      .optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
     RATE_LIMIT: wholeNumber(0, 1_000_000_000).default(6000),
     LOG_LEVEL: z.enum(logLevels, { error: `must be one of ${logLevels.join(', ')}` }).optional(),
   })
@@ -43,6 +50,10 @@ const settingsSchema = z
     if (settings.TLS_KEY && !settings.TLS_CERT) refuse('TLS_CERT', 'must be set together with TLS_KEY');
     if (settings.BEHIND_PROXY && !settings.PUBLIC_URL) refuse('PUBLIC_URL', 'must be set when BEHIND_PROXY is on');
     if (settings.BEHIND_PROXY && settings.TLS_CERT) refuse('TLS_CERT', 'has no use when BEHIND_PROXY is on');
+    const neededForS3 = ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+    if (settings.S3_ENDPOINT || neededForS3.some((name) => settings[name])) {
+      for (const name of neededForS3) if (!settings[name]) refuse(name, 'must be set to keep files in S3');
+    }
   });
 
 export type Settings = z.infer<typeof settingsSchema>;

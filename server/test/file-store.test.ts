@@ -7,16 +7,9 @@ import { buffer } from 'node:stream/consumers';
 
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
+import { readSettings } from '../src/settings';
 import { fileKey, openFileStore } from '../src/storage/file-store';
-
-const { TEST_S3_ENDPOINT, TEST_S3_BUCKET, TEST_S3_ACCESS_KEY_ID, TEST_S3_SECRET_ACCESS_KEY } = process.env;
-const bucket = TEST_S3_ENDPOINT && {
-  endpoint: TEST_S3_ENDPOINT,
-  region: 'us-east-1',
-  bucket: TEST_S3_BUCKET,
-  accessKeyId: TEST_S3_ACCESS_KEY_ID,
-  secretAccessKey: TEST_S3_SECRET_ACCESS_KEY,
-};
+import { s3Settings } from './support/s3';
 
 async function* breaksOff(error) {
   yield randomBytes(1000);
@@ -25,7 +18,7 @@ async function* breaksOff(error) {
 
 describe.for([
   { where: 'a folder', s3: undefined },
-  { where: 'a bucket', s3: bucket },
+  { where: 'a bucket', s3: s3Settings },
 ])('files in $where', { timeout: 60_000 }, ({ where, s3 }) => {
   let dataDir, store, orgId;
 
@@ -39,7 +32,7 @@ describe.for([
   beforeEach(async ({ skip }) => {
     dataDir = await mkdtemp(join(tmpdir(), 'file-store-'));
     skip(where === 'a bucket' && !s3, 'TEST_S3_* is not set: run under scripts/with-s3.mjs');
-    store = await openFileStore({ dataDir, s3 });
+    store = await openFileStore(readSettings({ DATA_DIR: dataDir, ...s3 }));
     orgId = randomUUID();
   });
   afterEach(() => rm(dataDir, { recursive: true }));
@@ -84,4 +77,10 @@ describe.for([
     expect(await store.removeUnfinished(new Date(Date.now() - 60_000))).toBe(1);
     expect(await incoming()).toEqual(['new']);
   });
+});
+
+it('refuses half of the S3 settings, rather than keeping files on one machine', () => {
+  expect(() => readSettings({ S3_ENDPOINT: 'https://s3.example.com', S3_ACCESS_KEY_ID: 'id' })).toThrow(
+    'S3_BUCKET must be set to keep files in S3; S3_SECRET_ACCESS_KEY must be set to keep files in S3.',
+  );
 });

@@ -5,14 +5,7 @@ import { dirname, join } from 'node:path';
 import { Disk, KeyNormalizer } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 
-export interface S3Settings {
-  bucket: string;
-  region: string;
-  /** Left out for Amazon's own service. */
-  endpoint?: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-}
+import type { Settings } from '../settings';
 
 export interface Backend {
   disk: Disk;
@@ -42,15 +35,15 @@ export function folderBackend(location: string): Backend {
   };
 }
 
-export async function s3Backend({ bucket, region, endpoint, ...credentials }: S3Settings): Promise<Backend> {
+export async function s3Backend(bucket: string, settings: Settings): Promise<Backend> {
   // The AWS SDK takes long to load and much memory, so only those who use it pay.
   const { S3Driver } = await import('flydrive/drivers/s3');
   const driver = new S3Driver({
     bucket,
-    region,
-    endpoint,
-    credentials,
-    forcePathStyle: endpoint !== undefined,
+    region: settings.S3_REGION,
+    endpoint: settings.S3_ENDPOINT,
+    credentials: { accessKeyId: settings.S3_ACCESS_KEY_ID ?? '', secretAccessKey: settings.S3_SECRET_ACCESS_KEY ?? '' },
+    forcePathStyle: settings.S3_ENDPOINT !== undefined,
     visibility: 'private',
     supportsACL: false,
     // Many compatible stores do not understand the SDK's trailing checksums.

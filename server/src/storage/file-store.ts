@@ -9,7 +9,8 @@ import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import { v7 as uuid } from 'uuid';
 
-import { type Backend, folderBackend, s3Backend, type S3Settings } from './backends';
+import type { Settings } from '../settings';
+import { type Backend, folderBackend, s3Backend } from './backends';
 
 export interface StoredFile {
   key: string;
@@ -109,7 +110,8 @@ export class FileStore {
   }
 }
 
-export async function openFileStore(settings: { dataDir: string; s3?: S3Settings }): Promise<FileStore> {
-  const backend = settings.s3 ? await s3Backend(settings.s3) : folderBackend(join(settings.dataDir, 'files'));
-  return new FileStore(backend, join(settings.dataDir, 'incoming'));
+export async function openFileStore(settings: Settings): Promise<FileStore> {
+  const { DATA_DIR, S3_BUCKET } = settings;
+  const backend = S3_BUCKET ? await s3Backend(S3_BUCKET, settings) : folderBackend(join(DATA_DIR, 'files'));
+  return new FileStore(backend, join(DATA_DIR, 'incoming'));
 }

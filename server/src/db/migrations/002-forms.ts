@@ -125,6 +125,7 @@ export const forms = `
     foreign key (org_id, uploaded_by) references users
   );
   create index attachments_of_form on attachments (org_id, form_id);
+  create index attachments_by_file on attachments (org_id, file_id) where not deleted;
   ${tenantTable('attachments')}
 
   create table notifications (
