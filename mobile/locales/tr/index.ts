@@ -1,3 +1,5 @@
+export { admin } from './admin';
+export { audit } from './audit';
 export { common } from './common';
 export { problems } from './problems';
 export { signIn } from './sign-in';
