@@ -10,6 +10,10 @@ export const auditActions = [
   'entitlement.set',
   'entitlements.filled',
   'year.opened',
+  'form.reassigned',
+  'form.corrected',
+  'cover.given',
+  'cover.ended',
   // One line for each action.
 ] as const;
 export type AuditAction = (typeof auditActions)[number];

@@ -40,6 +40,8 @@ export const workCalendarSchema = z.object({
   holidays: z.array(z.object({ date: calendarDateSchema, name: z.string(), halfDay: z.boolean() })),
 });
 
+export type NamedCalendar = z.infer<typeof workCalendarSchema>;
+
 export const countsSchema = z.object({
   inbox: z.object({ leave: z.int(), disciplinary: z.int() }),
   unreadNotifications: z.int(),

@@ -32,7 +32,7 @@ export class FormChange {
   }
 
   /** Updates bookkeeping that no decision depends on, so that an approver with the form open meets no conflict. */
-  note(fields: Partial<Pick<FormState, 'uncovered' | 'remindOn' | 'needsRecount' | 'outsiderIds'>>): this {
+  note(fields: Partial<Pick<FormState, 'uncovered' | 'remindOn' | 'outsiderIds'>>): this {
     this.form = { ...this.form, ...fields };
     return this;
   }

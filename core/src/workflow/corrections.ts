@@ -1,4 +1,4 @@
-import { type Charges, chargesWithin, daysByYear, totalDays } from '../calendar';
+import { type Charges, chargesWithin, daysByYear, totalDays, type WorkCalendar } from '../calendar';
 import type { LeaveData } from '../contract/form-data';
 import type { CorrectionInput } from '../contract/forms';
 import { invalidField } from '../contract/problems';
@@ -11,9 +11,10 @@ import { requireAction, requireComment } from './permissions';
 import type { Actor, FormState } from './state';
 import { including } from './waiting';
 
-function sameCharges(a: Charges, b: Charges): boolean {
-  const dates = Object.keys(a);
-  return dates.length === Object.keys(b).length && dates.every((date) => a[date] === b[date]);
+/** Whether today's calendar would charge the leave differently than it was charged. */
+export function isMiscounted(leave: Omit<LeaveData, 'reason'>, charged: Charges, calendar: WorkCalendar): boolean {
+  const due = Object.entries(chargeDraft(leave, calendar));
+  return due.length !== Object.keys(charged).length || due.some(([date, days]) => charged[date] !== days);
 }
 
 function leaveOf({ content }: FormState): LeaveData {
@@ -28,14 +29,11 @@ function recharge(change: FormChange, charges: Charges, dates: Partial<LeaveData
   return fieldChanges(before, data);
 }
 
-/** After the holidays or the counted week changed. Approved leave is only marked: a person must correct it. */
+/** Pending leave follows a change of the holidays or the counted week. */
 export function recount(change: FormChange): FormChange {
   const { form, facts } = change;
+  if (!isMiscounted(leaveOf(form), form.charges, facts.calendar)) return change;
   const charges = chargeDraft(leaveOf(form), facts.calendar);
-  const differs = !sameCharges(charges, form.charges);
-  if (form.status === 'approved')
-    return differs === form.needsRecount ? change : change.note({ needsRecount: differs });
-  if (!differs) return change;
   change.record('recount', null, { changes: recharge(change, charges) });
   return totalDays(charges) > 0 ? change : sendBack(change.record('return', null, { step: form.waiting?.step }));
 }
@@ -71,9 +69,10 @@ export function correct(change: FormChange, actor: Actor, input: CorrectionInput
       change.usedDays.set(year, (change.usedDays.get(year) ?? 0) - days);
     checkBalance(change.usedDays, facts.balances);
   }
-  change
-    .set({ correction: input.kind, needsRecount: false, actorIds: including(form.actorIds, [actor.id]) })
+  const needsRecount =
+    input.kind === 'shorten' && isMiscounted(leaveOf(change.form), change.form.charges, facts.calendar);
+  return change
+    .set({ correction: input.kind, needsRecount, actorIds: including(form.actorIds, [actor.id]) })
     .record('correct', actor, { correction: input.kind, changes }, input.comment)
     .tell('corrected', [form.requesterId]);
-  return input.kind === 'shorten' ? recount(change) : change;
 }

@@ -1,5 +1,5 @@
 import { daysBetween, totalDays } from '../calendar';
-import type { CalendarDate } from '../contract/common';
+import type { CalendarDate, PersonRef } from '../contract/common';
 import type { FormContent } from '../contract/form-data';
 import type { BalanceEffect, FormFlag, FormHeader, FormPreview, FormView } from '../contract/forms';
 import { problemOf } from '../contract/problems';
@@ -59,8 +59,12 @@ const hiddenFromSubject = {
   stepCount: 0,
   attachmentCount: 0,
   submittedAt: null,
-  version: 1,
 };
+
+/** A version counts a form's changes, which is more than its subject may know. */
+export function versionSeenBy(reader: PersonRef, form: Pick<FormState, 'version' | 'subjectUserId'>): number {
+  return reader.id === form.subjectUserId ? 1 : form.version;
+}
 
 export function headerOf(
   form: FormOutline,
@@ -83,7 +87,7 @@ export function headerOf(
     createdAt: form.createdAt,
     submittedAt: form.submittedAt,
     closedAt: form.closedAt,
-    version: form.version,
+    version: versionSeenBy(reader, form),
     daysPending: form.waiting && form.submittedOn ? daysBetween(form.submittedOn, today) : null,
     attachmentCount: form.attachmentCount,
     urgency: urgencyOf(form, today),

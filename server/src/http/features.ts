@@ -1,6 +1,10 @@
 import { authRoutes } from '../auth/routes';
 import { chainRoutes } from '../chains/routes';
 import { entitlementRoutes } from '../entitlements/routes';
+import { delegationRoutes } from '../delegations/routes';
+import { formRoutes } from '../forms/routes';
+import { notificationRoutes } from '../notifications/routes';
+import { profileRoutes } from '../profile/routes';
 import type { Api } from './api';
 import { systemRoutes } from './system-routes';
 
@@ -10,5 +14,9 @@ export const features: ((api: Api) => void)[] = [
   authRoutes,
   chainRoutes,
   entitlementRoutes,
+  profileRoutes,
+  formRoutes,
+  delegationRoutes,
+  notificationRoutes,
   // One line for each feature.
 ];

@@ -2,3 +2,4 @@ export * from './client';
 export * from './company';
 export * from './postgres';
 export * from './server';
+export * from './forms';

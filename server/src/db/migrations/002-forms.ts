@@ -56,24 +56,26 @@ export const forms = `
     foreign key (org_id, subject_user_id) references users,
     constraint no_overlap exclude using gist (requester_id with =, daterange(start_date, end_date, '[]') with &&)
       where (start_date is not null)
-  );
+  ) with (fillfactor = 85);
   create index forms_of_requester on forms (org_id, requester_id, id);
   create index forms_of_subject on forms (org_id, subject_user_id, id) where subject_user_id is not null;
   create index forms_by_status on forms (org_id, status, id);
-  create index forms_of_team on forms (org_id, team_id, end_date, start_date, requester_id) where start_date is not null;
-  create index forms_by_end on forms (org_id, end_date, start_date) where start_date is not null;
-  create index forms_pending_of_requester on forms (org_id, requester_id) where status = 'pending';
+  create index forms_of_team on forms (org_id, team_id, end_date, start_date, status, requester_id) where start_date is not null;
+  create index forms_by_end on forms (org_id, end_date, id) where start_date is not null;
+  create index forms_leave_of_requester on forms (org_id, requester_id, end_date) where start_date is not null;
+  create index forms_disciplinary on forms (org_id, id) where kind = 'disciplinary';
   create index forms_needing_recount on forms (org_id, id) where needs_recount;
   ${tenantTable('forms')}
 
   create function follow_manager() returns trigger language plpgsql as $$
   begin
-    update forms set team_id = new.manager_id
+    update forms set team_id = case when new.active then new.manager_id end
     where org_id = new.org_id and requester_id = new.id and start_date is not null;
     return null;
   end $$;
-  create trigger follow_manager after update of manager_id on users
-    for each row when (old.manager_id is distinct from new.manager_id) execute function follow_manager();
+  create trigger follow_manager after update of manager_id, active on users
+    for each row when (old.manager_id is distinct from new.manager_id or old.active <> new.active)
+    execute function follow_manager();
 
   -- The inbox: one row for each person that a form is waiting on, in the order shown.
   create table form_waits (

@@ -1,0 +1,109 @@
+import { approverIdsOf, type FormChange } from '@hr-approval/core';
+import { type RawBuilder, sql } from 'kysely';
+
+import { jsonb } from '../db/json';
+import type { OrgScope, Scope } from '../db/scope';
+import { insertNotifications } from '../notifications/queries';
+import { readableBy } from './access-queries';
+import { rowOf, writtenColumns } from './columns';
+
+const fixedColumns = ['id', 'form_type_id', 'requester_id', 'kind', 'created_at'];
+const insertedColumns = sql.raw(writtenColumns.join(', '));
+const assignments = sql.raw(
+  writtenColumns
+    .filter((column) => !fixedColumns.includes(column))
+    .map((column) => `${column} = c.${column}`)
+    .join(', '),
+);
+const teamOfRequester = sql`(select manager_id from users where id = c.requester_id and active)`;
+
+function idsOf(changes: FormChange[]): RawBuilder<unknown> {
+  return sql`${changes.map(({ form }) => form.id)}::uuid[]`;
+}
+
+function formRows(changes: FormChange[]): RawBuilder<unknown> {
+  return sql`jsonb_populate_recordset(null::forms, ${jsonb(changes.map(({ form }) => rowOf(form)))}) c`;
+}
+
+function* writes(scope: OrgScope, changes: FormChange[]): Generator<RawBuilder<unknown>> {
+  const orgId = sql`${scope.org.id}::uuid`;
+
+  const created = changes.filter(({ before }) => before.version === 0);
+  if (created.length > 0) {
+    yield sql`insert into forms (org_id, team_id, ${insertedColumns})
+      select ${orgId}, ${teamOfRequester}, ${insertedColumns} from ${formRows(created)}`;
+  }
+  const updated = changes.filter(({ before }) => before.version > 0);
+  if (updated.length > 0) {
+    yield sql`update forms f set team_id = ${teamOfRequester}, ${assignments}
+      from ${formRows(updated)} where f.id = c.id and f.id = any(${idsOf(updated)})`;
+  }
+
+  const moved = changes.filter(({ before, form }) => before.waiting !== form.waiting);
+  const waits = moved.flatMap(({ form }) =>
+    approverIdsOf(form).map((userId) => ({
+      form_id: form.id,
+      user_id: userId,
+      kind: form.content.kind,
+      due_on: form.dueOn,
+    })),
+  );
+  const waitRows = sql`jsonb_populate_recordset(null::form_waits, ${jsonb(waits)})`;
+  if (moved.some(({ before }) => before.waiting)) {
+    yield sql`delete from form_waits where form_id = any(${idsOf(moved)})
+      and (form_id, user_id) not in (select form_id, user_id from ${waitRows})`;
+  }
+  if (waits.length > 0) {
+    yield sql`insert into form_waits (org_id, form_id, user_id, kind, due_on)
+      select ${orgId}, form_id, user_id, kind, due_on from ${waitRows}
+      on conflict (org_id, form_id, user_id) do update set due_on = excluded.due_on`;
+  }
+
+  const events = changes.flatMap(({ form, events }) => events.map((event) => ({ ...event, formId: form.id })));
+  if (events.length > 0) {
+    yield sql`insert into form_events (org_id, form_id, id, round, version, action, step_order, actor_id, actor_name, comment, at, detail)
+      select ${orgId}, e.* from jsonb_to_recordset(${jsonb(events)}) e("formId" uuid, id int, round int, version int, action text,
+        "stepOrder" int, "actorId" uuid, "actorName" text, comment text, at timestamptz, detail jsonb)`;
+  }
+
+  for (const { form, usedDays } of changes) {
+    for (const [year, days] of usedDays) {
+      yield sql`update leave_balances set used = used + ${days} where user_id = ${form.requesterId} and year = ${year}`;
+    }
+  }
+
+  const notices = changes.flatMap(({ notices }) => notices);
+  if (notices.length > 0) yield insertNotifications(scope, notices);
+}
+
+/** Stores forms with their history, inbox rows, balances and notifications in one statement. */
+export async function writeChanges(scope: OrgScope, changes: FormChange[]): Promise<void> {
+  const parts = [...writes(scope, changes)].map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
+  await sql`with ${sql.join(parts)} select`.execute(scope.db);
+}
+
+/** Returns the stored files that went with it. */
+export async function deleteForm(scope: OrgScope, id: string): Promise<string[]> {
+  const { rows } = await sql<{ fileId: string }>`
+    with gone as (delete from forms where id = ${id})
+    select file_id as "fileId" from attachments where form_id = ${id} and not deleted`.execute(scope.db);
+  return rows.map(({ fileId }) => fileId);
+}
+
+/** Undoes `work` alone if it throws, and leaves the transaction usable. */
+export async function inSavepoint<T>(scope: OrgScope, work: () => Promise<T>): Promise<T> {
+  await sql`savepoint item`.execute(scope.db);
+  try {
+    return await work();
+  } catch (error) {
+    await sql`rollback to savepoint item`.execute(scope.db);
+    throw error;
+  }
+}
+
+/** Two bulk decisions that take the same forms in one order cannot deadlock on them. */
+export async function lockInOrder(scope: Scope, ids: string[]): Promise<void> {
+  await sql`select from forms f where f.id = any(${ids}::uuid[]) and ${readableBy(scope.caller)} order by f.id for no key update`.execute(
+    scope.db,
+  );
+}

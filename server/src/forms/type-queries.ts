@@ -1,0 +1,13 @@
+import type { FormType } from '@hr-approval/core';
+import { sql } from 'kysely';
+
+import type { Scope } from '../db/scope';
+
+export async function startableTypes({ db, caller }: Scope): Promise<FormType[]> {
+  const { rows } = await sql<FormType>`
+    select id, kind, name, active from form_types
+    where active and (kind = 'leave' or ${caller.roles.includes('approver')}::boolean
+      or exists (select from users where manager_id = ${caller.id} and active))
+    order by kind desc`.execute(db);
+  return rows;
+}

@@ -1,0 +1,66 @@
+import {
+  type Colleague,
+  type Language,
+  type Me,
+  type NamedCalendar,
+  type PageQuery,
+  searchKey,
+} from '@hr-approval/core';
+import { sql } from 'kysely';
+
+import type { OrgScope, Scope } from '../db/scope';
+
+export async function loadProfile({ db, caller }: Scope): Promise<Me> {
+  const { rows } = await sql<Me>`
+    select u.id, u.org_id as "orgId", u.display_name as "displayName", u.login, u.unit_id as "unitId",
+      u.manager_id as "managerId", u.roles, u.locale, u.active,
+      exists (select from users where manager_id = u.id and active) as "hasReports",
+      (select json_build_object('id', id, 'code', code, 'name', name, 'timezone', timezone) from organisations where id = u.org_id) as organisation,
+      (select json_build_object('id', id, 'name', name) from units where id = u.unit_id) as unit,
+      (select json_build_object('id', id, 'displayName', display_name) from users where id = u.manager_id) as manager,
+      (select coalesce(json_agg(json_build_object('year', year, 'annualEntitled', entitled, 'annualUsed', used) order by year), '[]')
+        from leave_balances where user_id = u.id) as balances
+    from users u where u.id = ${caller.id}`.execute(db);
+  return rows[0]!;
+}
+
+export async function saveLocale({ db, caller }: Scope, locale: Language): Promise<void> {
+  await db.updateTable('users').set({ locale }).where('id', '=', caller.id).execute();
+}
+
+export async function loadCalendar({ db, org }: OrgScope): Promise<NamedCalendar> {
+  const holidays = await db
+    .selectFrom('holidays')
+    .select(['date', 'name', 'half_day as halfDay'])
+    .orderBy('date')
+    .execute();
+  return { countedWeekdays: org.countedWeekdays, holidays };
+}
+
+export interface ColleagueSearch extends PageQuery {
+  q?: string;
+  /** Only the caller's subtree. */
+  reports?: '1';
+  except?: string[];
+}
+
+export async function colleagueRows(
+  { db, caller }: Scope,
+  search: ColleagueSearch,
+  after?: [string, string],
+): Promise<(Colleague & { sortKey: string })[]> {
+  const subtree = sql`id in (
+    with recursive below as (
+      select id from users where manager_id = ${caller.id}
+      union all select u.id from below join users u on u.manager_id = below.id)
+    select id from below)`;
+  const { rows } = await sql<Colleague & { sortKey: string }>`
+    select id, display_name as "displayName", sort_key as "sortKey", (select name from units where id = u.unit_id) as "unitName"
+    from users u
+    where active and id <> all(${search.except ?? []}::uuid[])
+      ${search.reports ? sql`and ${subtree}` : sql``}
+      ${search.q ? sql`and strpos(name_key, ${searchKey(search.q)}) > 0` : sql``}
+      ${after ? sql`and (sort_key, id) > (${after[0]}, ${after[1]}::uuid)` : sql``}
+    order by sort_key, id limit ${search.limit + 1}`.execute(db);
+  return rows;
+}
