@@ -2,7 +2,7 @@ import type { Endpoint } from '@hr-approval/core';
 import type { Logger } from 'pino';
 
 import type { Database } from './db/database';
-import { openDatabase, type DatabaseLocation } from './db/open-database';
+import { databaseLocation, openDatabase } from './db/open-database';
 import { buildApp, type AppOptions } from './http/app';
 import { listen } from './http/listener';
 import type { Services } from './services';
@@ -25,11 +25,6 @@ export interface RunningServer {
   port: number;
   certificate?: string;
   close(): Promise<void>;
-}
-
-export function databaseLocation(settings: Settings): DatabaseLocation {
-  const { DATABASE_URL: url, DATABASE_POOL_SIZE: poolSize, DATA_DIR: dataDir } = settings;
-  return url ? { url, poolSize } : { dataDir };
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {

@@ -41,7 +41,7 @@ const settingsSchema = z
     S3_REGION: z.string().default('us-east-1'),
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
-    RATE_LIMIT: wholeNumber(0, 1_000_000_000).default(6000),
+    RATE_LIMIT: wholeNumber(0, 1_000_000_000).default(30_000),
     LOG_LEVEL: z.enum(logLevels, { error: `must be one of ${logLevels.join(', ')}` }).optional(),
   })
   .superRefine((settings, context) => {

@@ -1,6 +1,8 @@
 /** Every kind of entry in the audit log. */
 export const auditActions = [
   'organisation.created',
+  'password.set',
+  'admin.recovered',
   'chain.saved',
   'holiday.added',
   'holiday.changed',

@@ -9,6 +9,8 @@ export const audit = {
   /** A sentence for each audit action. It may use `actor`, `target` and any field of the entry's `after`. */
   actions: {
     'organisation.created': 'The organisation {{target}} was created',
+    'password.set': '{{target}} chose a password',
+    'admin.recovered': 'The server’s operator reset the sign-in of {{target}}',
     'chain.saved': '{{actor}} changed an approval chain: {{target}}',
     'holiday.added': '{{actor}} added the holiday {{target}}',
     'holiday.changed': '{{actor}} changed the holiday {{target}}',

@@ -11,6 +11,8 @@ export const audit: Wording<typeof en.audit> = {
   no: 'Hayır',
   actions: {
     'organisation.created': '{{target}} kuruluşu oluşturuldu',
+    'password.set': '{{target}} şifresini belirledi',
+    'admin.recovered': '{{target}} için giriş bilgileri sunucu sorumlusu tarafından sıfırlandı',
     'chain.saved': '{{actor}} bir onay zincirini değiştirdi: {{target}}',
     'holiday.added': '{{actor}} bir tatil ekledi: {{target}}',
     'holiday.changed': '{{actor}} bir tatili değiştirdi: {{target}}',

@@ -1,5 +1,6 @@
 import type { OrgScope } from '../db/scope';
 import { clearInvitation, deleteSignIns, saveInvitations, savePassword } from './credential-queries';
+import { invitationPath } from './paths';
 import { hashSecret, newSecret } from './secrets';
 
 export interface Invitation {
@@ -9,7 +10,6 @@ export interface Invitation {
   expiresAt: string;
 }
 
-export const invitationPath = '/auth/invitation';
 const invitationLifeMs = 7 * 86_400_000;
 
 /** One link for each person, at which they choose a password. Their earlier links stop working. */

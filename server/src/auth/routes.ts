@@ -2,8 +2,7 @@ import { Refusal, signInEndpoints } from '@hr-approval/core';
 
 import type { Api } from '../http/api';
 import { findOrganisation } from '../organisations/service';
-
-export const authorizationPath = '/auth/authorize';
+import { tenantAuthorizationPath } from './paths';
 
 export function authRoutes(api: Api): void {
   const { database, publicUrl } = api.services;
@@ -12,6 +11,7 @@ export function authRoutes(api: Api): void {
     const organisation = await findOrganisation(database, query.code);
     if (!organisation) throw new Refusal('not_found', 'No organisation has this code.');
     const { code, name } = organisation;
-    return { code, name, signInUrl: `${publicUrl}${authorizationPath}?${new URLSearchParams({ tenant: code })}` };
+    // It has no query, because some clients add theirs after a "?" without looking.
+    return { code, name, signInUrl: `${publicUrl}${tenantAuthorizationPath}/${encodeURIComponent(code)}` };
   });
 }

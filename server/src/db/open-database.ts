@@ -1,5 +1,6 @@
 import pg from 'pg';
 
+import type { Settings } from '../settings';
 import { columnTypes } from './connection';
 import { Database, type DatabaseOptions } from './database';
 import { DatabaseUnavailable } from './errors';
@@ -7,6 +8,11 @@ import { migrate } from './migrate';
 
 /** A PostgreSQL server, the embedded database in a folder, or the embedded database in memory. */
 export type DatabaseLocation = { url: string; poolSize?: number } | { dataDir: string } | 'memory';
+
+export function databaseLocation(settings: Settings): DatabaseLocation {
+  const { DATABASE_URL: url, DATABASE_POOL_SIZE: poolSize, DATA_DIR: dataDir } = settings;
+  return url ? { url, poolSize } : { dataDir };
+}
 
 // Compiling costs more than any of these short queries saves.
 const sessionSettings = `set jit = off; set timezone = 'UTC'; set datestyle = 'ISO'`;

@@ -207,9 +207,10 @@ interface OidcRecords {
   model: string;
   id_hash: string;
   payload: unknown;
-  grant_id: string | null;
+  grant_hash: string | null;
   org_id: string | null;
   user_id: string | null;
+  created_at: InstantOrNow;
   consumed_at: Instant | null;
   expires_at: Instant;
 }

@@ -3,15 +3,20 @@ import multipart from '@fastify/multipart';
 import { Refusal } from '@hr-approval/core';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
+import { serveSignIn } from '../auth/sign-in-site';
+import type { DemoSignIn } from '../auth/sign-in-service';
 import type { Services } from '../services';
 import { Api } from './api';
 import { features } from './features';
 import { sendProblem } from './problems';
+import { limitRate } from './rate-limit';
 import { serveWebApp } from './web-app';
 
 export interface AppOptions {
   /** The app's web build. Without it, only the API and sign-in are served. */
   webFolder?: string;
+  /** Turns on one-tap sign-in for a sample organisation. */
+  demo?: DemoSignIn;
 }
 
 const megabyte = 1024 * 1024;
@@ -48,12 +53,15 @@ export async function buildApp(services: Services, options: AppOptions): Promise
     },
   });
 
+  await limitRate(app, services.settings.RATE_LIMIT);
+
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) => done(null, text));
   await app.register(multipart, { limits: { fileSize: 10 * megabyte, files: 1, fields: 10 } });
 
   const api = new Api(app, services);
   for (const addRoutes of features) addRoutes(api);
+  await serveSignIn(app, services, options.demo);
   await serveWebApp(app, options.webFolder);
   await app.ready();
   return { app, api };

@@ -3,3 +3,4 @@ export * from './company';
 export * from './postgres';
 export * from './server';
 export * from './forms';
+export * from './sign-in';

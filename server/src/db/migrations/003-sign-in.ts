@@ -28,16 +28,17 @@ export const signIn = `
   -- Tokens, codes, grants and sign-ins in progress, each under the hash of its secret.
   create table oidc_records (
     model text collate "C" not null,
-    id_hash text collate "C" not null,
+    id_hash text collate "C" primary key,
     payload jsonb not null,
-    grant_id text collate "C",
+    -- Deleting a grant takes its tokens with it, even one that is being issued at that moment.
+    grant_hash text collate "C" constraint needs_grant references oidc_records on delete cascade deferrable,
     org_id uuid,
     user_id uuid,
+    created_at timestamptz not null default clock_timestamp(),
     consumed_at timestamptz,
-    expires_at timestamptz not null,
-    primary key (id_hash, model)
+    expires_at timestamptz not null
   );
-  create index oidc_records_of_grant on oidc_records (grant_id);
+  create index oidc_records_of_grant on oidc_records (grant_hash);
   create index oidc_records_of_user on oidc_records (user_id);
   create index oidc_records_by_expiry on oidc_records (expires_at);
 
