@@ -4,3 +4,4 @@ export * from './postgres';
 export * from './server';
 export * from './forms';
 export * from './sign-in';
+export * from './events';
