@@ -1,4 +1,5 @@
 import { authRoutes } from '../auth/routes';
+import { calendarRoutes } from '../calendar/routes';
 import { chainRoutes } from '../chains/routes';
 import { entitlementRoutes } from '../entitlements/routes';
 import { delegationRoutes } from '../delegations/routes';
@@ -13,6 +14,7 @@ export const features: ((api: Api) => void)[] = [
   systemRoutes,
   authRoutes,
   chainRoutes,
+  calendarRoutes,
   entitlementRoutes,
   profileRoutes,
   formRoutes,
