@@ -16,6 +16,8 @@ export const auditActions = [
   'form.corrected',
   'cover.given',
   'cover.ended',
+  'people.imported',
+  'payroll.exported',
   // One line for each action.
 ] as const;
 export type AuditAction = (typeof auditActions)[number];

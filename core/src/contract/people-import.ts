@@ -36,7 +36,6 @@ export const badRowCodes = [
   'login_rounded',
   'login_repeated',
   'login_zeros',
-  'login_taken',
   'email_invalid',
   'email_repeated',
   'email_taken',

@@ -1,5 +1,6 @@
 import { formEndpoints as endpoints } from '@hr-approval/core';
 
+import { removeStoredFiles } from '../attachments/service';
 import type { Api } from '../http/api';
 import {
   correctForm,
@@ -19,9 +20,8 @@ export function formRoutes(api: Api): void {
   api.route(endpoints.preview, (scope, { body }) => previewForm(scope, body));
   api.route(endpoints.create, (scope, { body }) => createForm(scope, body));
   api.route(endpoints.update, (scope, { params, body }) => updateForm(scope, params.id, body));
-  api.route(
-    endpoints.remove,
-    async (scope, { params, query }) => void (await deleteDraft(scope, params.id, query.version)),
+  api.route(endpoints.remove, async (scope, { params, query }) =>
+    removeStoredFiles(scope, api.services.files, await deleteDraft(scope, params.id, query.version)),
   );
   api.route(endpoints.decide, (scope, { params, body }) => decideForm(scope, params.id, body));
   api.route(endpoints.decideMany, async (scope, { body }) => ({ items: await decideForms(scope, body.items) }));

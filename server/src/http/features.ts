@@ -1,3 +1,5 @@
+import { attachmentRoutes } from '../attachments/routes';
+import { payrollRoutes } from '../payroll/routes';
 import { authRoutes } from '../auth/routes';
 import { calendarRoutes } from '../calendar/routes';
 import { chainRoutes } from '../chains/routes';
@@ -20,5 +22,7 @@ export const features: ((api: Api) => void)[] = [
   formRoutes,
   delegationRoutes,
   notificationRoutes,
+  attachmentRoutes,
+  payrollRoutes,
   // One line for each feature.
 ];
