@@ -46,6 +46,7 @@ interface Users extends Identified {
   roles: Generated<Role[]>;
   locale: Generated<Language>;
   active: Generated<boolean>;
+  team_size: Generated<number>;
   version: Generated<number>;
   created_at: InstantOrNow;
 }

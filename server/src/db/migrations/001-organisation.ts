@@ -53,6 +53,8 @@ export const organisation = `
     roles text[] not null default '{employee}',
     locale text not null default 'tr',
     active boolean not null default true,
+    -- Active people anywhere under this person. Whatever writes manager_id or active calls recountTeams.
+    team_size int not null default 0,
     version int not null default 1,
     created_at timestamptz not null default now(),
     primary key (org_id, id),
@@ -63,7 +65,8 @@ export const organisation = `
   );
   create index users_by_name on users (org_id, sort_key, id);
   create index users_reports on users (org_id, manager_id, sort_key, id);
-  create index users_of_unit on users (org_id, unit_id, sort_key, id);
+  create index users_leading on users (org_id, manager_id) include (id) where team_size > 0;
+  create index users_of_unit on users (org_id, unit_id, sort_key, id) include (active);
   create index users_with_duties on users (org_id) where active and roles && '{hr,admin}';
   ${tenantTable('users')}
 

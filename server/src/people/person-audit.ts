@@ -1,0 +1,40 @@
+import type { AuditAction, Person } from '@hr-approval/core';
+
+import type { AuditRecord } from '../audit/record-audit';
+
+type Facts = Record<string, unknown>;
+
+/** Grouped so that an id is always logged with the name that it had at the time. */
+function factsOf(person: Person): Facts[] {
+  const { displayName, login, email, roles, active } = person;
+  return [
+    { displayName },
+    { login },
+    { email },
+    { managerId: person.managerId, manager: person.managerName },
+    { unitId: person.unitId, unit: person.unitName },
+    { roles },
+    { active },
+  ];
+}
+
+export function aboutPerson(action: AuditAction, { id, displayName }: Person): AuditRecord {
+  return { action, targetId: id, targetName: displayName };
+}
+
+function actionOf(before: Person, after: Person): AuditAction {
+  if (before.active === after.active) return 'user.updated';
+  return after.active ? 'user.reactivated' : 'user.deactivated';
+}
+
+/** Holds only what changed. */
+export function auditOfChange(before: Person | null, after: Person): AuditRecord {
+  if (!before) return { ...aboutPerson('user.created', after), after: Object.assign({}, ...factsOf(after)) };
+  const [old, now] = [factsOf(before), factsOf(after)];
+  const differs = (_: Facts, index: number): boolean => JSON.stringify(old[index]) !== JSON.stringify(now[index]);
+  return {
+    ...aboutPerson(actionOf(before, after), after),
+    before: Object.assign({}, ...old.filter(differs)),
+    after: Object.assign({}, ...now.filter(differs)),
+  };
+}
