@@ -18,6 +18,17 @@ export const auditActions = [
   'cover.ended',
   'people.imported',
   'payroll.exported',
+  'user.created',
+  'user.updated',
+  'user.deactivated',
+  'user.reactivated',
+  'user.offboarded',
+  'user.invited',
+  'user.invitation_revoked',
+  'user.sign_in_reset',
+  'unit.created',
+  'unit.updated',
+  'unit.deleted',
   // One line for each action.
 ] as const;
 export type AuditAction = (typeof auditActions)[number];

@@ -32,6 +32,8 @@ export const problemStatuses = {
   unit_in_use: 422,
   name_taken: 422,
   login_taken: 422,
+  person_inactive: 422,
+  already_joined: 422,
   last_admin: 422,
   import_failed: 422,
   idempotency_mismatch: 422,

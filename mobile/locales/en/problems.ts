@@ -37,6 +37,8 @@ export const problems = {
     unit_in_use: 'This unit still has people or sub-units, or an approval chain uses it.',
     name_taken: 'This name is already in use.',
     login_taken: 'Someone already signs in with this employee number or e-mail address.',
+    person_inactive: 'This person is inactive. Reactivate them first.',
+    already_joined: 'This person has already chosen a password. Reset their sign-in instead.',
     last_admin: 'There must be at least one active administrator.',
     import_failed: 'The file has errors, so nothing was imported.',
     idempotency_mismatch: 'This was already sent with other details. Check it and try again.',

@@ -39,6 +39,8 @@ export const problems: Wording<typeof en.problems> = {
     unit_in_use: 'Bu birimde çalışan veya alt birim var ya da birim bir onay zincirinde kullanılıyor.',
     name_taken: 'Bu ad zaten kullanılıyor.',
     login_taken: 'Bu sicil numarası veya e-posta adresi başka bir çalışana ait.',
+    person_inactive: 'Bu çalışan pasif. Önce yeniden aktif edin.',
+    already_joined: 'Bu çalışan şifresini zaten belirlemiş. Gerekirse giriş bilgilerini sıfırlayın.',
     last_admin: 'En az bir aktif sistem yöneticisi bulunmalıdır.',
     import_failed: 'Dosyada hatalar olduğu için hiçbir kayıt aktarılmadı.',
     idempotency_mismatch: 'Bu işlem daha önce farklı bilgilerle gönderilmiş. Kontrol edip tekrar deneyin.',

@@ -7,7 +7,9 @@ import { entitlementRoutes } from '../entitlements/routes';
 import { delegationRoutes } from '../delegations/routes';
 import { formRoutes } from '../forms/routes';
 import { notificationRoutes } from '../notifications/routes';
+import { peopleRoutes } from '../people/routes';
 import { profileRoutes } from '../profile/routes';
+import { unitRoutes } from '../units/routes';
 import type { Api } from './api';
 import { systemRoutes } from './system-routes';
 
@@ -24,5 +26,7 @@ export const features: ((api: Api) => void)[] = [
   notificationRoutes,
   attachmentRoutes,
   payrollRoutes,
+  peopleRoutes,
+  unitRoutes,
   // One line for each feature.
 ];

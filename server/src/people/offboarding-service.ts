@@ -60,7 +60,12 @@ async function handOverDuties(scope: Scope, leaver: Person, successor: Person): 
   if (givers.length === 0) return;
   await notify(
     scope,
-    givers.map(({ displayName }) => ({ userId: successor.id, kind: 'cover_given', formId: null, aboutName: displayName })),
+    givers.map(({ displayName }) => ({
+      userId: successor.id,
+      kind: 'cover_given',
+      formId: null,
+      aboutName: displayName,
+    })),
   );
   await rerouteWaitingForms(
     scope,

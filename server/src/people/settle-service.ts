@@ -44,7 +44,8 @@ const leaves = ({ before, after }: PersonChange): boolean => !!before?.active &&
 
 /** A link that may have been e-mailed to a wrong address must not outlive the correction. */
 const losesAddress = ({ before, after }: PersonChange): boolean =>
-  !!before && [before.email, before.login].some((old) => old?.includes('@') && old !== after.email && old !== after.login);
+  !!before &&
+  [before.email, before.login].some((old) => old?.includes('@') && old !== after.email && old !== after.login);
 
 /**
  * Everything that must follow once changes to people are written, for one person or a whole import. Call it in the
@@ -70,9 +71,7 @@ export async function settlePeople(scope: Scope, changes: PersonChange[]): Promi
   await Promise.all(uninvited.map((userId) => revokeInvitation(scope, userId)));
 
   // Outsiders first, so that no form is routed to one of them in between.
-  const opened = idsWhere(opensAccount);
-  if (opened.length > 0) await markOutsiders(scope, opened);
-  const rerouted = [...new Set([...idsWhere(changesRouting), ...uncovered])];
-  if (rerouted.length > 0) await rerouteWaitingForms(scope, rerouted);
+  await markOutsiders(scope, idsWhere(opensAccount));
+  await rerouteWaitingForms(scope, [...idsWhere(changesRouting), ...uncovered]);
   scope.announce({ userIds: [...idsWhere(({ before }) => before !== null), ...uncovered] });
 }

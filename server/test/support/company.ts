@@ -11,6 +11,7 @@ import { jsonb } from '../../src/db/json';
 import type { OrgScope, Scope } from '../../src/db/scope';
 import type { Mode } from '../../src/db/transaction';
 import { createOrganisation } from '../../src/organisations/service';
+import { recountTeams } from '../../src/people/settle-service';
 import { createClient, type Client, type Fetch } from './client';
 
 export const testPassword = 'sample passphrase 42';
@@ -108,6 +109,10 @@ export async function createCompany<Key extends string>(
   const units = await transact(async (scope) => {
     const unitIds = await insertUnits(scope, specs);
     await insertPeople(scope, specs, people, unitIds);
+    await recountTeams(
+      scope,
+      Object.values(people).map(({ id }) => id),
+    );
     await savePassword(
       scope,
       Object.values(people).map(({ id }) => id),

@@ -1,0 +1,46 @@
+import type * as en from '../en';
+import type { Wording } from '../wording';
+
+export const units: Wording<typeof en.units> = {
+  title: 'Birimler',
+  top: 'Tüm birimler',
+  field: 'Birim',
+  none: 'Birimi yok',
+  search: 'Birim ara',
+  add: 'Yeni birim',
+  addUnder: 'Yeni alt birim',
+  edit: 'Birimi düzenle',
+  editNamed: 'Düzenle: {{name}}',
+  name: 'Birim adı',
+  nameMissing: 'Birim adını girin.',
+  nameTaken: 'Aynı kademede bu adla bir birim zaten var.',
+  parent: 'Üst birim',
+  topLevel: 'En üst kademe',
+  subUnits_one: '{{count, number}} alt birim',
+  subUnits_other: '{{count, number}} alt birim',
+  members: '{{name}} çalışanları',
+  membersHere_one: '{{count, number}} kişi doğrudan bu birimde',
+  membersHere_other: '{{count, number}} kişi doğrudan bu birimde',
+  unplaced: 'Birimi olmayan çalışanlar',
+  emptyTitle: 'Henüz birim yok',
+  emptyMessage:
+    'Finans veya Ankara Fabrikası gibi birimler çalışanları gruplar; onay adımları bir birime özel olabilir.',
+  noSubUnits: 'Alt birim yok',
+  moveEffect_one: 'Birimle birlikte {{count, number}} kişi taşınır.',
+  moveEffect_other: 'Birimle birlikte {{count, number}} kişi taşınır.',
+  moveNote: 'Yöneticiler değişmez; gönderilmiş formların onay adımları aynı kalır.',
+  conflict:
+    'Bu birimi başka biri değiştirdi. Güncel adı: {{name}}; üst birimi: {{parent}}. Kontrol edip yeniden kaydedin.',
+  delete: 'Birimi sil',
+  deleteTitle: '{{name}} silinsin mi?',
+  deleteMessage: 'Yalnızca hiçbir yerde kullanılmayan birimler silinebilir.',
+  deleted: '{{name}} silindi',
+  inUse: 'Bu birim hâlâ kullanılıyor',
+  use: {
+    people: 'Aktif çalışan: {{count, number}}',
+    inactivePeople: 'Pasif çalışan: {{count, number}}',
+    subUnits: 'Alt birim: {{count, number}}',
+    chains: 'Onay zinciri: {{count, number}}',
+  },
+  showPeople: 'Çalışanları göster',
+};
