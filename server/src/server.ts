@@ -5,6 +5,10 @@ import type { Database } from './db/database';
 import { databaseLocation, openDatabase } from './db/open-database';
 import { buildApp, type AppOptions } from './http/app';
 import { listen } from './http/listener';
+import { JobRunner } from './jobs/runner';
+import { type JobName, schedule } from './jobs/schedule';
+import { Mailer } from './mail/mailer';
+import { openTransport } from './mail/transport';
 import type { Services } from './services';
 import { publicUrlOf, type Settings } from './settings';
 import { openFileStore } from './storage/file-store';
@@ -15,6 +19,8 @@ export interface ServerOptions extends AppOptions {
   /** Uses a throwaway database, whatever the settings name. */
   inMemory?: boolean;
   clock?: () => Date;
+  /** Periodic jobs then run only when `jobs.run` is called. */
+  withoutJobs?: boolean;
   /** Runs before the first request is answered. */
   prepare?: (services: Services) => Promise<void>;
 }
@@ -22,6 +28,7 @@ export interface ServerOptions extends AppOptions {
 export interface RunningServer {
   services: Services;
   endpoints: Endpoint[];
+  jobs: JobRunner<JobName>;
   port: number;
   certificate?: string;
   close(): Promise<void>;
@@ -34,21 +41,27 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     const publicUrl = publicUrlOf(settings, listener.port);
     const location = options.inMemory ? 'memory' : databaseLocation(settings);
-    database = await openDatabase(location, { logger, publicUrl, clock });
-    const services: Services = { database, files: await openFileStore(settings), settings, logger, publicUrl };
+    const { SMTP_URL, MAIL_FROM } = settings;
+    const transport = SMTP_URL && MAIL_FROM ? await openTransport(SMTP_URL, MAIL_FROM) : undefined;
+    database = await openDatabase(location, { logger, publicUrl, clock, sendsMail: transport !== undefined });
+    const mailer = transport && new Mailer(database, transport, logger);
+    const services: Services = { database, files: await openFileStore(settings), mailer, settings, logger, publicUrl };
     await options.prepare?.(services);
 
     const { app, api } = await buildApp(services, options);
     listener.serve(app.routing);
+    const jobs = new JobRunner(services, schedule);
+    if (!options.withoutJobs) jobs.start();
     return {
       services,
+      jobs,
       endpoints: api.endpoints,
       port: listener.port,
       certificate: listener.certificate,
       async close() {
         const drained = listener.close();
         api.cutStreams();
-        await drained;
+        await Promise.all([drained, jobs.stop(), mailer?.close()]);
         await app.close();
         await services.database.close();
       },

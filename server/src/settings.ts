@@ -41,6 +41,16 @@ const settingsSchema = z
     S3_REGION: z.string().default('us-east-1'),
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, hostname: /./, error: 'must look like smtps://user:password@host:465' })
+      .optional(),
+    MAIL_FROM: z
+      .string()
+      .regex(
+        /^([^<>]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/,
+        'must look like hr@example.com or HR <hr@example.com>',
+      )
+      .optional(),
     RATE_LIMIT: wholeNumber(0, 1_000_000_000).default(30_000),
     LOG_LEVEL: z.enum(logLevels, { error: `must be one of ${logLevels.join(', ')}` }).optional(),
   })
@@ -50,6 +60,7 @@ const settingsSchema = z
     if (settings.TLS_KEY && !settings.TLS_CERT) refuse('TLS_CERT', 'must be set together with TLS_KEY');
     if (settings.BEHIND_PROXY && !settings.PUBLIC_URL) refuse('PUBLIC_URL', 'must be set when BEHIND_PROXY is on');
     if (settings.BEHIND_PROXY && settings.TLS_CERT) refuse('TLS_CERT', 'has no use when BEHIND_PROXY is on');
+    if (settings.SMTP_URL && !settings.MAIL_FROM) refuse('MAIL_FROM', 'must be set together with SMTP_URL');
     const neededForS3 = ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
     if (settings.S3_ENDPOINT || neededForS3.some((name) => settings[name])) {
       for (const name of neededForS3) if (!settings[name]) refuse(name, 'must be set to keep files in S3');

@@ -10,11 +10,11 @@ export interface Invitation {
   expiresAt: string;
 }
 
-const invitationLifeMs = 7 * 86_400_000;
+export const invitationLifeDays = 7;
 
 /** One link for each person, at which they choose a password. Their earlier links stop working. */
 export async function issueInvitations(scope: OrgScope, userIds: string[]): Promise<Invitation[]> {
-  const expiresAt = new Date(scope.now.getTime() + invitationLifeMs).toISOString();
+  const expiresAt = new Date(scope.now.getTime() + invitationLifeDays * 86_400_000).toISOString();
   const secrets = userIds.map((userId) => ({ userId, secret: newSecret() }));
   await saveInvitations(
     scope,

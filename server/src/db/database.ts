@@ -13,6 +13,7 @@ export interface DatabaseOptions {
   logger: Logger;
   publicUrl: string;
   clock?: () => Date;
+  sendsMail?: boolean;
 }
 
 interface OrgEntry {
@@ -119,6 +120,7 @@ export class Database {
         now,
         today,
         publicUrl: this.options.publicUrl,
+        sendsMail: this.options.sendsMail ?? false,
         announce: (announcement) => void announcements.push(announcement),
         afterCommit: (effect) => void effects.push(effect),
         ...(caller && { caller }),

@@ -37,6 +37,8 @@ export interface OrgScope {
   today: CalendarDate;
   /** Where people reach this server, for links. It has no slash at the end. */
   publicUrl: string;
+  /** Whether messages put in the outbox will be sent. */
+  sendsMail: boolean;
   announce(announcement: Announcement): void;
   /** For effects outside the database. A failure is logged and never fails the request. */
   afterCommit(effect: () => Promise<void>): void;

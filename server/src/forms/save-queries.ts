@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { jsonb } from '../db/json';
 import type { OrgScope, Scope } from '../db/scope';
-import { insertNotifications } from '../notifications/queries';
+import { noticeWrites } from '../notifications/queries';
 import { readableBy } from './access-queries';
 import { rowOf, writtenColumns } from './columns';
 
@@ -73,7 +73,7 @@ function* writes(scope: OrgScope, changes: FormChange[]): Generator<RawBuilder<u
   }
 
   const notices = changes.flatMap(({ notices }) => notices);
-  if (notices.length > 0) yield insertNotifications(scope, notices);
+  if (notices.length > 0) yield* noticeWrites(scope, notices);
 }
 
 /** Stores forms with their history, inbox rows, balances and notifications in one statement. */

@@ -5,8 +5,14 @@ import { v7 as newId } from 'uuid';
 import { jsonb } from '../db/json';
 import type { OrgScope, Scope } from '../db/scope';
 import { readableBy } from '../forms/access-queries';
+import { insertNoticeMail } from '../mail/queries';
 
-export function insertNotifications({ org, now }: OrgScope, notices: NoticeDraft[]): RawBuilder<unknown> {
+/** The statements that store notices, and queue their e-mail. */
+export function noticeWrites(scope: OrgScope, notices: NoticeDraft[]): RawBuilder<unknown>[] {
+  return [insertNotifications(scope, notices), ...(scope.sendsMail ? [insertNoticeMail(scope, notices)] : [])];
+}
+
+function insertNotifications({ org, now }: OrgScope, notices: NoticeDraft[]): RawBuilder<unknown> {
   return sql`
     insert into notifications (org_id, at, id, user_id, form_id, kind, about_name)
     select ${org.id}::uuid, ${now.toISOString()}::timestamptz, n.*

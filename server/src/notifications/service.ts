@@ -9,10 +9,10 @@ import {
 
 import { decodeCursor, toPage } from '../db/paging';
 import type { OrgScope, Scope } from '../db/scope';
-import { insertNotifications, notificationRows, setRead, upsertPushToken } from './queries';
+import { noticeWrites, notificationRows, setRead, upsertPushToken } from './queries';
 
 export async function notify(scope: OrgScope, notices: NoticeDraft[]): Promise<void> {
-  await insertNotifications(scope, notices).execute(scope.db);
+  await Promise.all(noticeWrites(scope, notices).map((write) => write.execute(scope.db)));
   scope.announce({ userIds: notices.map(({ userId }) => userId) });
 }
 

@@ -6,6 +6,7 @@ import type { Endpoint } from '@hr-approval/core';
 import { Agent } from 'undici';
 
 import type { Database } from '../../src/db/database';
+import type { JobName } from '../../src/jobs/schedule';
 import { createLogger } from '../../src/logger';
 import { startServer, type ServerOptions } from '../../src/server';
 import type { Services } from '../../src/services';
@@ -34,6 +35,8 @@ export interface TestServer extends Client {
   logLines: string[];
   company<Key extends string = never>(spec?: CompanySpec<Key>): Promise<Company<Key>>;
   withToken(token: string): Client;
+  /** Periodic jobs run only through this. */
+  runJob(name: JobName): Promise<void>;
   /** Moves `scope.now`, which runs on from there; null is the real time. Tokens expire by the real time. */
   setClock(now: string | Date | null): void;
   close(): Promise<void>;
@@ -72,6 +75,7 @@ export async function startTestServer({
   });
 
   const running = await startServer({
+    withoutJobs: true,
     ...options,
     settings,
     logger,
@@ -93,6 +97,7 @@ export async function startTestServer({
     logLines,
     company: (spec = {}) => createCompany(services.database, fetch, spec),
     withToken: (token) => createClient(fetch, token),
+    runJob: (name) => running.jobs.run(name),
     setClock,
     async close() {
       await running.close();
