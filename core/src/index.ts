@@ -38,3 +38,4 @@ export * from './contract/oversight';
 export * from './chain-steps';
 export * from './chain-trial';
 export * from './turkish-holidays';
+export * from './workflow/outlook';

@@ -1,5 +1,5 @@
 import { formEndpoints, notificationEndpoints, profileEndpoints } from '@hr-approval/core';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import {
   approveBy,
@@ -289,6 +289,23 @@ describe('the lists', () => {
     expect((await other.call(formEndpoints.list, { query: { mine: '1', requesterId: light.id } })).items).toMatchObject(
       [{ id: later.id }],
     );
+  });
+
+  test('keep an inbox row current when the form, the balance, the team or the day changes', async () => {
+    const { company, worker, peer, boss, hr } = await firm(3);
+    const form = await approveBy(await askLeave(company, worker, '2027-04-05', '2027-04-06'), boss);
+    expect(await inboxOf(hr)).toMatchObject([{ balanceAfter: 1, teamAway: 0, flags: [], daysPending: 0 }]);
+    await approveBy(await askLeave(company, peer, '2027-04-06'), boss, hr);
+    expect(await inboxOf(hr)).toMatchObject([{ balanceAfter: 1, teamAway: 1 }]);
+    await approveBy(await askLeave(company, worker, '2027-04-12', '2027-04-13'), boss, hr);
+    expect(await inboxOf(hr)).toMatchObject([{ balanceAfter: -1, flags: ['overdraws'] }]);
+
+    server.setClock('2027-02-02T08:00:00Z');
+    onTestFinished(() => server.setClock('2027-02-01T08:00:00Z'));
+    expect(await inboxOf(hr)).toMatchObject([{ daysPending: 1 }]);
+    const body = { userId: hr.id, comment: 'Yours', version: form.version };
+    const { version } = await company.people.admin.call(formEndpoints.reassign, { params: { id: form.id }, body });
+    expect(await inboxOf(hr)).toMatchObject([{ version }]);
   });
 
   test('show a form decided in two rounds once, with the last decision', async () => {

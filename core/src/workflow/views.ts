@@ -1,12 +1,13 @@
 import { daysBetween, totalDays } from '../calendar';
 import type { CalendarDate, PersonRef } from '../contract/common';
 import type { FormContent } from '../contract/form-data';
-import type { BalanceEffect, FormFlag, FormHeader, FormPreview, FormView } from '../contract/forms';
+import type { BalanceEffect, FormFlag, FormHeader, FormPreview, FormRow, FormView } from '../contract/forms';
 import { problemOf } from '../contract/problems';
 import type { PlannedStep } from '../contract/steps';
 import { balanceEffects, wouldOverdraw } from '../leave';
 import { assumeApproved, planRoute } from '../routing';
 import { FormChange } from './change';
+import { type LeaveOutlook, noOutlook } from './outlook';
 import { allowedActions, principalOf, type Standing } from './permissions';
 import type { Actor, FormFacts, FormState } from './state';
 import { routeIfSubmitted, startRound } from './submission';
@@ -66,12 +67,7 @@ export function versionSeenBy(reader: PersonRef, form: Pick<FormState, 'version'
   return reader.id === form.subjectUserId ? 1 : form.version;
 }
 
-export function headerOf(
-  form: FormOutline,
-  reader: Actor,
-  today: CalendarDate,
-  overdraws: boolean,
-): FormHeader & FormContent {
+function headerOf(form: FormOutline, reader: Actor, today: CalendarDate, overdraws: boolean): FormHeader & FormContent {
   const approvers = form.waiting?.step.approvers;
   const header = {
     id: form.id,
@@ -95,10 +91,21 @@ export function headerOf(
     correction: form.correction,
     flags: flagsOf(form, overdraws),
     allowedActions: allowedActions(reader, form),
-    ...form.content,
-  };
+    kind: form.content.kind,
+    data: form.content.data,
+  } as FormHeader & FormContent;
   if (reader.id !== form.subjectUserId) return header;
   return { ...header, ...hiddenFromSubject, createdAt: form.closedAt ?? form.createdAt };
+}
+
+export function rowOf(
+  form: FormOutline,
+  reader: Actor,
+  today: CalendarDate,
+  outlook: LeaveOutlook = noOutlook,
+): FormRow {
+  const { balanceAfter, teamAway, overdraws } = outlook;
+  return Object.assign(headerOf(form, reader, today, overdraws), { balanceAfter, teamAway, myDecision: null });
 }
 
 function effectsOf({ content, charges, closedAt }: FormState, facts: FormFacts): BalanceEffect[] {
@@ -124,8 +131,7 @@ export function viewOf(form: FormState, facts: FormFacts, records: FormRecords, 
   const balances = isRequester || form.waiting ? effectsOf(form, facts) : [];
   const upcoming = upcomingSteps(form, facts);
   const outline = { ...form, stepCount: Math.max(form.steps.length, upcoming.at(-1)?.order ?? 0) };
-  return {
-    ...headerOf(outline, reader, facts.today, wouldOverdraw(balances)),
+  return Object.assign(headerOf(outline, reader, facts.today, wouldOverdraw(balances)), {
     limited,
     round: limited ? 1 : form.round,
     currentApprovers: form.waiting?.step.approvers ?? [],
@@ -134,7 +140,7 @@ export function viewOf(form: FormState, facts: FormFacts, records: FormRecords, 
     teamAbsences: form.waiting && !isRequester ? records.teamAbsences : [],
     attachments: limited ? [] : records.attachments,
     timeline: limited ? [] : records.timeline,
-  };
+  });
 }
 
 /** Runs a real submission on a copy, so that the preview cannot drift from it. */

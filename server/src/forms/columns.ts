@@ -47,12 +47,15 @@ export function selectFields(fields: StoredField[]): RawBuilder<unknown> {
 export const stateColumns = sql`${selectFields(storedFields)}, f.kind, f.data`;
 export type StateRow = Omit<FormState, 'content'> & FormContent;
 
-export function contentOf({ kind, data }: FormContent): FormContent {
-  return { kind, data } as FormContent;
+/** Extends the row in place: copying a row this wide costs more than reading it did. */
+export function withContent<Row extends FormContent>(row: Row): Row & { content: FormContent } {
+  return Object.assign(row, { content: { kind: row.kind, data: row.data } as FormContent });
 }
 
 export function stateOf(row: StateRow): FormState {
-  return { ...row, content: contentOf(row) };
+  const state: Record<string, unknown> = { content: { kind: row.kind, data: row.data } };
+  for (const field of storedFields) state[field] = row[field];
+  return state as unknown as FormState;
 }
 
 /** Columns that repeat parts of the state, for indexes and constraints. */

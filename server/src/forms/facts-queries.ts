@@ -56,7 +56,7 @@ export function instantText(column: string): RawBuilder<string> {
 
 function dateOf(options: LoadOptions, field: 'startDate' | 'endDate'): RawBuilder<unknown> {
   const edited = options.drafting?.data;
-  return edited ? sql`${edited[field]}::date` : sql.raw(`(f.data->>'${field}')::date`);
+  return edited ? sql`(select ${edited[field]}::date)` : sql.raw(`(f.data->>'${field}')::date`);
 }
 
 function draftingColumns({ subjectUserId }: NonNullable<LoadOptions['drafting']>): RawBuilder<unknown> {
@@ -185,7 +185,7 @@ export async function loadNewFormFacts(
     select t.kind, ${factColumns(scope, { drafting: draft, people: draft.people })}
     from (
       select null::uuid as id, ${draft.requesterId}::uuid as requester_id, ${draft.formTypeId}::uuid as form_type_id,
-        null::uuid as subject_user_id, '{}'::uuid[] as approver_ids, '[]'::jsonb as steps) f ${factTables}
+        null::uuid as subject_user_id, '{}'::uuid[] as approver_ids, '[]'::jsonb as steps offset 0) f ${factTables}
     where t.active`.execute(scope.db);
   return rows[0] ? { kind: rows[0].kind, facts: factsOf(scope, rows[0]) } : null;
 }

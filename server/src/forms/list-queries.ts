@@ -1,31 +1,15 @@
-import {
-  type CalendarDate,
-  type Charges,
-  type Counts,
-  type FormContent,
-  type FormListQuery,
-  type FormOutline,
-  type FormRow,
-  searchKey,
-  type YearBalance,
-} from '@hr-approval/core';
+import { type FormContent, type FormListQuery, type FormOutline, type FormRow, searchKey } from '@hr-approval/core';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Scope } from '../db/scope';
-import { coverableBy, readableBy } from './access-queries';
+import { readableBy } from './access-queries';
 import { attentionFilter } from './attention-queries';
 import { selectFields } from './columns';
 
 export type OutlineRow = Omit<FormOutline, 'content'> & FormContent;
-export type InboxRow = OutlineRow & {
-  dueOn: CalendarDate;
-  charges: Charges;
-  balances: YearBalance[] | null;
-  teamAway: number;
-};
 export type DecidedRow = OutlineRow & NonNullable<FormRow['myDecision']>;
 
-const outlineColumns = sql`${selectFields([
+export const outlineColumns = sql`${selectFields([
   'id',
   'formTypeId',
   'requesterId',
@@ -58,7 +42,7 @@ function nameMatches(column: string, q: string): RawBuilder<unknown> {
   return sql`(select strpos(name_key, ${searchKey(q)}) > 0 from users where id = ${sql.ref(column)})`;
 }
 
-function filters(scope: Scope, query: FormListQuery): RawBuilder<unknown> {
+export function filters(scope: Scope, query: FormListQuery): RawBuilder<unknown> {
   const conditions: RawBuilder<unknown>[] = [readableBy(scope.caller)];
   // Literals, so that a prepared statement can use the partial indexes. Both are enumerations.
   if (query.kind) conditions.push(sql`f.kind = ${sql.lit(query.kind)}`);
@@ -76,60 +60,8 @@ function filters(scope: Scope, query: FormListQuery): RawBuilder<unknown> {
 }
 
 // `offset 0` keeps the look-up inside the loop, so that the scan follows the index's order and stops at the limit.
-function formOf(id: string, conditions: RawBuilder<unknown>): RawBuilder<unknown> {
-  return sql`lateral (select * from forms f where f.id = ${sql.ref(id)} and ${conditions} offset 0) f`;
-}
-
-/** The caller's own queue, then that of each person for whom they stand in. */
-function queuesOf({ caller }: Scope): { userId: string; takes: RawBuilder<unknown> }[] {
-  return [
-    { userId: caller.id, takes: sql`true` },
-    ...caller.coveringFor.map((userId) => ({ userId, takes: coverableBy(caller) })),
-  ];
-}
-
-export async function inboxRows(
-  scope: Scope,
-  query: FormListQuery,
-  after?: [CalendarDate, string],
-): Promise<InboxRow[]> {
-  const queues = queuesOf(scope).map(
-    ({ userId, takes }) => sql`(
-      select f.* from form_waits w, ${formOf('w.form_id', sql`${takes} and ${filters(scope, query)}`)}
-      where w.user_id = ${userId} ${query.kind ? sql`and w.kind = ${sql.lit(query.kind)}` : sql``}
-        ${after ? sql`and (w.due_on, w.form_id) > (${after[0]}::date, ${after[1]}::uuid)` : sql``}
-      order by w.due_on, w.form_id limit ${query.limit + 1})`,
-  );
-  const page =
-    queues.length === 1
-      ? sql.join(queues)
-      : sql`(select distinct on (due_on, id) * from (${sql.join(queues, sql` union all `)}) f order by due_on, id limit ${query.limit + 1})`;
-  const { rows } = await sql<InboxRow>`
-    select ${outlineColumns}, ${selectFields(['dueOn', 'charges'])},
-      case when f.data->>'leaveType' = 'annual' then (
-        select json_agg(json_build_object('year', year, 'annualEntitled', entitled, 'annualUsed', used)) from leave_balances
-        where user_id = f.requester_id and year between extract(year from f.start_date)::int and extract(year from f.end_date)::int
-      ) end as balances,
-      (select count(distinct requester_id) from forms
-        where team_id = f.team_id and status = 'approved' and start_date <= f.end_date and end_date >= f.start_date) as "teamAway"
-    from ${page} f order by f.due_on, f.id`.execute(scope.db);
-  return rows;
-}
-
-export async function inboxCounts(scope: Scope): Promise<Counts['inbox']> {
-  // A form waits only on people who may read it, so the caller's own queue is counted without opening each form.
-  const [, ...covered] = queuesOf(scope);
-  const queues = [
-    sql`select form_id, kind from form_waits where user_id = ${scope.caller.id}`,
-    ...covered.map(
-      ({ userId, takes }) =>
-        sql`select w.form_id, w.kind from form_waits w, ${formOf('w.form_id', takes)} where w.user_id = ${userId}`,
-    ),
-  ];
-  const { rows } = await sql<Counts['inbox']>`
-    select count(*) filter (where kind = 'leave') as leave, count(*) filter (where kind = 'disciplinary') as disciplinary
-    from (${sql.join(queues, sql` union `)}) w`.execute(scope.db);
-  return rows[0]!;
+export function formOf(id: string, conditions: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`lateral (select *, xmin from forms f where f.id = ${sql.ref(id)} and ${conditions} offset 0) f`;
 }
 
 export async function decidedRows(scope: Scope, query: FormListQuery, after?: [string, string]): Promise<DecidedRow[]> {

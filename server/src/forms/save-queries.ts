@@ -17,8 +17,9 @@ const assignments = sql.raw(
 );
 const teamOfRequester = sql`(select manager_id from users where id = c.requester_id and active)`;
 
+// The subquery hides the array's length. Knowing it, PostgreSQL would plan the statement anew on every call.
 function idsOf(changes: FormChange[]): RawBuilder<unknown> {
-  return sql`${changes.map(({ form }) => form.id)}::uuid[]`;
+  return sql`(select ${changes.map(({ form }) => form.id)}::uuid[])::uuid[]`;
 }
 
 function formRows(changes: FormChange[]): RawBuilder<unknown> {

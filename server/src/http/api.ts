@@ -8,6 +8,7 @@ import type { Replay } from '../db/database';
 import type { Caller, Scope } from '../db/scope';
 import type { Mode } from '../db/transaction';
 import type { Services } from '../services';
+import { Encoded } from './encoded';
 import { IdempotencyKey } from './idempotency';
 import { readInput } from './input';
 
@@ -55,15 +56,18 @@ export class Api {
 
   route<E extends Endpoint>(
     endpoint: E,
-    handle: (scope: Scope, input: EndpointRequest<E>) => Awaitable<EndpointResult<E>>,
+    handle: (scope: Scope, input: EndpointRequest<E>) => Awaitable<EndpointResult<E> | Encoded<EndpointResult<E>>>,
   ): void {
     const mode = modeOf(endpoint);
     this.register(endpoint, async (request, reply) => {
       const key = mode === 'read' ? undefined : IdempotencyKey.of(endpoint, request);
-      const json = await this.authorised(endpoint, request, mode, key, (scope, replay) => {
+      const json = await this.authorised(endpoint, request, mode, key, async (scope, replay) => {
         const input = readInput(endpoint, request);
-        const work = async (): Promise<string> => toJson(await handle(scope, input));
-        return key ? key.once(replay, input, work) : work();
+        const work = async (): Promise<string | Buffer> => {
+          const result = await handle(scope, input);
+          return result instanceof Encoded ? result.json : toJson(result);
+        };
+        return key ? key.once(replay, input, async () => String(await work())) : work();
       });
       return sendJson(endpoint, reply, json);
     });
@@ -146,7 +150,7 @@ function toJson(result: unknown): string {
   return JSON.stringify(result ?? null);
 }
 
-function sendJson(endpoint: Endpoint, reply: FastifyReply, json: string): FastifyReply {
+function sendJson(endpoint: Endpoint, reply: FastifyReply, json: string | Buffer): FastifyReply {
   reply.code(statusOf(endpoint));
   return endpoint.response ? reply.type('application/json; charset=utf-8').send(json) : reply.send();
 }

@@ -11,7 +11,7 @@ import { z } from 'zod';
 
 import { decodeCursor, toPage } from '../db/paging';
 import type { Scope } from '../db/scope';
-import { inboxCounts } from '../forms/list-queries';
+import { inboxCounts } from '../forms/inbox-queries';
 import { countUnread } from '../notifications/queries';
 import { colleagueRows, type ColleagueSearch, loadCalendar, loadProfile, saveLocale } from './queries';
 

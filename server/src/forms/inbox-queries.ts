@@ -1,0 +1,83 @@
+import type { CalendarDate, Charges, Counts, FormListQuery } from '@hr-approval/core';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Scope } from '../db/scope';
+import { coverableBy } from './access-queries';
+import { selectFields } from './columns';
+import { filters, formOf, outlineColumns, type OutlineRow } from './list-queries';
+
+/** The caller's own queue, then that of each person for whom they stand in. */
+function queuesOf({ caller }: Scope): { userId: string; takes: RawBuilder<unknown> }[] {
+  return [
+    { userId: caller.id, takes: sql`true` },
+    ...caller.coveringFor.map((userId) => ({ userId, takes: coverableBy(caller) })),
+  ];
+}
+
+/** What is waiting, and the figures that change while it does. Tuples, since this is the most frequent read of all. */
+export interface InboxIndex {
+  /** The stamp differs after any write to the form's row. */
+  forms: [id: string, stamp: string][] | null;
+  balances: [userId: string, year: number, annualEntitled: number, annualUsed: number][] | null;
+  absences: [teamId: string, userId: string, startDate: CalendarDate, endDate: CalendarDate][] | null;
+}
+
+export async function inboxIndex(
+  scope: Scope,
+  query: FormListQuery,
+  after?: [CalendarDate, string],
+): Promise<InboxIndex> {
+  const queues = queuesOf(scope).map(
+    ({ userId, takes }) => sql`(
+      select f.id, f.xmin::text || '.' || f.version::text as stamp, w.due_on, f.requester_id, f.team_id, f.start_date, f.end_date
+      from form_waits w, ${formOf('w.form_id', sql`${takes} and ${filters(scope, query)}`)}
+      where w.user_id = ${userId} ${query.kind ? sql`and w.kind = ${sql.lit(query.kind)}` : sql``}
+        ${after ? sql`and (w.due_on, w.form_id) > (${after[0]}::date, ${after[1]}::uuid)` : sql``}
+      order by w.due_on, w.form_id limit (select ${query.limit + 1}::int))`,
+  );
+  const page =
+    queues.length === 1
+      ? sql.join(queues)
+      : sql`${sql.join(queues, sql` union `)} order by due_on, id limit ${query.limit + 1}`;
+  const { rows } = await sql<InboxIndex>`
+    with page as (${page})
+    select
+      (select json_agg(array[id::text, stamp] order by due_on, id) from page) as forms,
+      (select json_agg(json_build_array(user_id, year, entitled, used))
+        from (select requester_id, min(start_date) as first, max(end_date) as last from page group by 1) p,
+          lateral (select * from leave_balances where user_id = p.requester_id
+            and year between date_part('year', first)::int and date_part('year', last)::int offset 0) b) as balances,
+      (select json_agg(json_build_array(p.team_id, requester_id, start_date, end_date))
+        from (select team_id, min(start_date) as first, max(end_date) as last from page group by 1) p,
+          lateral (select requester_id, start_date, end_date from forms
+            where team_id = p.team_id and status = 'approved' and end_date >= first and start_date <= last offset 0) a) as absences`.execute(
+    scope.db,
+  );
+  return rows[0]!;
+}
+
+export type WaitingRow = OutlineRow & { dueOn: CalendarDate; charges: Charges; teamId: string | null };
+
+/** For ids that `inboxIndex` returned in this same snapshot, and so has already checked. */
+export async function waitingRows({ db }: Scope, ids: string[]): Promise<WaitingRow[]> {
+  const { rows } = await sql<WaitingRow>`
+    select ${outlineColumns}, ${selectFields(['dueOn', 'charges'])}, f.team_id as "teamId"
+    from forms f where f.id = any((select ${ids}::uuid[])::uuid[])`.execute(db);
+  return rows;
+}
+
+export async function inboxCounts(scope: Scope): Promise<Counts['inbox']> {
+  // A form waits only on people who may read it, so the caller's own queue is counted without opening each form.
+  const [, ...covered] = queuesOf(scope);
+  const queues = [
+    sql`select form_id, kind from form_waits where user_id = ${scope.caller.id}`,
+    ...covered.map(
+      ({ userId, takes }) =>
+        sql`select w.form_id, w.kind from form_waits w, ${formOf('w.form_id', takes)} where w.user_id = ${userId}`,
+    ),
+  ];
+  const { rows } = await sql<Counts['inbox']>`
+    select count(*) filter (where kind = 'leave') as leave, count(*) filter (where kind = 'disciplinary') as disciplinary
+    from (${sql.join(queues, sql` union `)}) w`.execute(scope.db);
+  return rows[0]!;
+}
