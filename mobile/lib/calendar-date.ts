@@ -10,3 +10,8 @@ export function toLocalNoon(date: CalendarDate): Date {
 export function fromLocalDate(date: Date): CalendarDate {
   return lightFormat(date, 'yyyy-MM-dd');
 }
+
+export function todayIn(timeZone: string): CalendarDate {
+  // Swedish writes dates as YYYY-MM-DD.
+  return new Intl.DateTimeFormat('sv-SE', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }).format();
+}

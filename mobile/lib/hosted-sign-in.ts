@@ -22,10 +22,11 @@ export async function signInOnHostedPage(tenant: Tenant, language: Language): Pr
     prompt: Prompt.Login,
     extraParams: { ui_locales: language },
   });
-  const [authorizationEndpoint, tenantQuery] = tenant.signInUrl.split('?');
-  Object.assign(request.extraParams, Object.fromEntries(new URLSearchParams(tenantQuery)));
 
-  const result = await request.promptAsync({ authorizationEndpoint }, { preferEphemeralSession: true });
+  const result = await request.promptAsync(
+    { authorizationEndpoint: tenant.signInUrl },
+    { preferEphemeralSession: true },
+  );
   if (result.type === 'error') throw failureWithCode('unauthenticated', result.error?.message ?? 'Refused');
   if (result.type !== 'success' || !result.params.code || !request.codeVerifier) return null;
   return redeemCode(result.params.code, request.codeVerifier, request.redirectUri);

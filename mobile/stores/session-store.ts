@@ -8,6 +8,7 @@ import { keepTokens, type TokenKeeper } from '@/lib/token-keeper';
 
 import { eraseCaches, openCache } from './cache-persistence';
 import { putResource } from './cache-store';
+import { closeDrafts, openDrafts } from './draft-store';
 import { usePreferencesStore } from './preferences-store';
 
 interface Session {
@@ -45,11 +46,12 @@ async function endSession(status: 'signed-out' | 'expired'): Promise<void> {
   keeper = null;
   setTokenSource(null);
   useSessionStore.setState({ status, owner: null });
+  closeDrafts();
   await Promise.all([secretStorage.remove(secretKey), eraseCaches()]);
 }
 
 async function openPersonalData(owner: string): Promise<void> {
-  await openCache(owner);
+  await Promise.all([openCache(owner), openDrafts(owner)]);
 }
 
 /** Picks up the last sign-in without the network, so the app opens offline. */

@@ -1,9 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { TabScreen } from '@/components/ui';
-
-export default function MyFormsRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.myForms')} />;
-}
+export { MyFormsScreen as default } from '@/components/my-forms/my-forms-screen';

@@ -1,9 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { TabScreen } from '@/components/ui';
-
-export default function NotificationsRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.notifications')} />;
-}
+export { NotificationHistory as default } from '@/components/notifications/notification-history';

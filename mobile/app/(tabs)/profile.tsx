@@ -1,9 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { TabScreen } from '@/components/ui';
-
-export default function ProfileRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.profile')} />;
-}
+export { OwnProfile as default } from '@/components/profile/own-profile';

@@ -11,6 +11,7 @@ import { watchConnection } from '@/stores/connection-store';
 import { restoreSession, useSessionStore } from '@/stores/session-store';
 
 import { AppTheme } from './app-theme';
+import { BackgroundWork } from './background-work';
 import { LinkHolder } from './link-holder';
 import { MembersOnly } from './members-only';
 import { OfflineBanner } from './offline-banner';
@@ -21,6 +22,8 @@ export function AppRoot(): ReactElement | null {
   const colors = useColors();
   const { top, left, right } = useSafeAreaInsets();
   const starting = useSessionStore((state) => state.status === 'starting');
+
+  const owner = useSessionStore((state) => state.owner);
 
   useAppLanguage();
   useEffect(() => watchConnection(), []);
@@ -42,6 +45,7 @@ export function AppRoot(): ReactElement | null {
             }
           />
           <LinkHolder />
+          {owner && <BackgroundWork key={owner} />}
         </KeyboardAvoidingView>
       </ToastHost>
     </AppTheme>

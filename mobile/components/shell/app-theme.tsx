@@ -1,14 +1,17 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { useColors, useScheme } from '@/hooks/use-colors';
 
 /** Hands the palette to Paper and to the navigator. */
 export function AppTheme({ children }: { children: ReactNode }): ReactElement {
   const colors = useColors();
-  const [paper, navigation] = useScheme() === 'dark' ? [MD3DarkTheme, DarkTheme] : [MD3LightTheme, DefaultTheme];
+  const dark = useScheme() === 'dark';
+  const navigation = dark ? DarkTheme : DefaultTheme;
+  // Importing one of Paper's themes by name would bundle all of Paper.
+  const paper = usePaperTheme();
   const paperColors = {
     ...paper.colors,
     primary: colors.filled,
@@ -23,7 +26,7 @@ export function AppTheme({ children }: { children: ReactNode }): ReactElement {
     error: colors.danger,
   };
   return (
-    <PaperThemeProvider theme={{ ...paper, roundness: 2, colors: paperColors }}>
+    <PaperThemeProvider theme={{ ...paper, dark, roundness: 2, colors: paperColors }}>
       <ThemeProvider value={{ ...navigation, colors: { ...navigation.colors, background: colors.background } }}>
         <StatusBar style="auto" />
         {children}

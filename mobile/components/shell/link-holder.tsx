@@ -17,7 +17,8 @@ export function LinkHolder(): null {
     if (pathname === '/sign-in') {
       leavingLastPerson.current = false;
       if (!signedIn) return;
-      router.replace((held.current ?? '/') as Href, { withAnchor: true });
+      router.replace('/');
+      if (held.current && held.current !== '/') router.navigate(held.current as Href);
       held.current = null;
     } else if (signedIn) {
       leavingLastPerson.current = true;

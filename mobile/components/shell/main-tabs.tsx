@@ -71,7 +71,7 @@ function OrangeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactEl
               >
                 <View style={styles.tabContent}>
                   {selected && <View style={[styles.marker, { backgroundColor: colors.onFilled }]} />}
-                  <View>
+                  <View style={styles.icon}>
                     <Icon name={icon} size={24} color={ink} />
                     {badge ? (
                       <Badge
@@ -113,6 +113,8 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   marker: { position: 'absolute', top: 0, width: 28, height: 3, borderRadius: radii.pill },
-  badge: { position: 'absolute', top: -3, left: 16, fontSize: 11, fontWeight: '700' },
+  badge: { position: 'absolute', top: -3, left: 38, fontSize: 11, fontWeight: '700' },
+  // Wider than the icon, to leave room for "99+".
+  icon: { width: 72, marginHorizontal: -24, alignItems: 'center' },
   narrowLabel: { fontSize: 11 },
 });

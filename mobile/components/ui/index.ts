@@ -18,5 +18,5 @@ export { EmptyState, ErrorState, LoadingState, NoMatches, ResourceState } from '
 export { StatusTag, Tag } from './tag';
 export { Text } from './text';
 export { SearchField, TextField } from './text-field';
-export { showToast, ToastHost } from './toast';
+export { hideToast, showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';

@@ -15,6 +15,8 @@ const alertTypes = {
   info: ALERT_TYPE.INFO,
 };
 
+export const hideToast = (): void => Toast.hide();
+
 /** A toast lies under an open sheet, so a sheet shows its own errors. */
 export function showToast({ tone, title, detail, onPress }: ToastMessage): void {
   if (tone === 'success') haptics.success();
@@ -26,7 +28,7 @@ export function showToast({ tone, title, detail, onPress }: ToastMessage): void 
     textBody: detail,
     autoClose: toastDurationMs,
     onPress() {
-      Toast.hide();
+      hideToast();
       onPress?.();
     },
   });

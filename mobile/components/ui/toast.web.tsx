@@ -14,7 +14,7 @@ import { Touchable } from './touchable';
 const toneIcons = { success: 'check-circle', danger: 'error', warning: 'warning', info: 'notifications' } as const;
 
 const useToastStore = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
-const hideToast = (): void => useToastStore.setState({ toast: null });
+export const hideToast = (): void => useToastStore.setState({ toast: null });
 
 export function showToast(toast: ToastMessage): void {
   useToastStore.setState({ toast });

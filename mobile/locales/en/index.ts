@@ -1,7 +1,11 @@
 export { admin } from './admin';
 export { audit } from './audit';
 export { common } from './common';
+export { editor } from './editor';
+export { myForms } from './my-forms';
+export { notices } from './notices';
 export { problems } from './problems';
+export { profile } from './profile';
 export { signIn } from './sign-in';
 export { units } from './units';
 export { words } from './words';

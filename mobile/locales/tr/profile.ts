@@ -1,0 +1,21 @@
+import type * as en from '../en';
+import type { Wording } from '../wording';
+
+export const profile: Wording<typeof en.profile> = {
+  balance: '{{year}} kalan yıllık izin',
+  used: 'Hak edilen {{total}}, kullanılan {{used}}',
+  organisation: 'Kurum',
+  unit: 'Birim',
+  manager: 'Yönetici',
+  login: 'Kullanıcı adı',
+  standIns: 'Vekâletler',
+  standInsHint: 'Siz yokken yerinize kimin onay vereceği',
+  team: 'Ekibim',
+  test: 'Deneme bildirimi göster',
+  testTitle: 'Bu bir deneme bildirimidir',
+  signOut: 'Çıkış yap',
+  signOutTitle: 'Çıkış yapılsın mı?',
+  signOutMessage: 'Çevrimdışı okumak için saklanan formlar bu cihazdan silinir.',
+  signOutWithDrafts:
+    'Bazı taslaklarınız yalnızca bu cihazda kayıtlı. Bir sonraki girişiniz için saklanır; başkası göremez.',
+};
