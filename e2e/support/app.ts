@@ -1,0 +1,38 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Person } from '../../server/test/support';
+
+/** From the app's Sign-in screen to the hosted page, which opens in a pop-up. */
+export async function openHostedPage(page: Page, code: string) {
+  await page.getByRole('textbox', { name: /^(Organisation code|Kurum kodu)$/ }).fill(code);
+  const popup = page.waitForEvent('popup');
+  await page.getByRole('button', { name: /^(Sign in|Giriş yap)$/ }).click();
+  return popup;
+}
+
+/** Signs in on a page that shows the app's Sign-in screen. */
+export async function completeSignIn(page: Page, code: string, person: Pick<Person, 'login' | 'password'>) {
+  const hosted = await openHostedPage(page, code);
+  await hosted.locator('[name=login]').fill(person.login);
+  await hosted.locator('[name=password]').fill(person.password);
+  await hosted.locator('[type=submit]').click({ noWaitAfter: true });
+  await expect(page).not.toHaveURL(/\/sign-in/, { timeout: 30_000 });
+}
+
+/** By the start of its label, since a badge adds a count. */
+export async function openTab(page: Page, label: string) {
+  await page
+    .getByRole('tab', { name: new RegExp(`^${label}(, \\d+)?$`) })
+    .last()
+    .click();
+}
+
+/** Screens stay mounted behind the one on top, so this finds only text that can be seen. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export async function setOffline(page: Page, offline: boolean) {
+  await page.context().setOffline(offline);
+  await expect(page.getByTestId('offline-banner')).toBeVisible({ visible: offline });
+}
