@@ -1,9 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { TabScreen } from '@/components/ui';
-
-export default function InboxRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.inbox')} />;
-}
+export { InboxScreen as default } from '@/components/inbox/inbox-screen';

@@ -1,7 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { InnerScreen } from '@/components/ui';
+import { FormDetailScreen } from '@/components/detail/form-detail-screen';
 
 export default function FormRoute(): ReactElement {
-  return <InnerScreen title="" />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <FormDetailScreen key={id} id={id} />;
 }

@@ -1,0 +1,68 @@
+import type { FormView } from '@hr-approval/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text } from '@/components/ui';
+import type { IconName } from '@/constants/icons';
+import { space, type ColorName } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import type { KnownForm } from '@/lib/form-news';
+
+export function Fact({ icon, text, tone }: { icon: IconName; text: string; tone?: ColorName }): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={16} color={tone} />
+      <Text variant="small" color={tone ?? 'secondary'} weight={tone && 'medium'} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function figuresOf({ balances, teamAbsences }: FormView): { balanceAfter: number | null; teamAway: number } {
+  const left = balances.flatMap(({ after }) => after ?? []);
+  return {
+    balanceAfter: left.length > 0 ? Math.min(...left) : null,
+    teamAway: new Set(teamAbsences.map(({ userId }) => userId)).size,
+  };
+}
+
+/** What an approver weighs: the balance afterwards, the team, and whatever is unusual. */
+export function DecisionFacts({ form }: { form: KnownForm }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { balanceAfter, teamAway } = 'timeline' in form ? figuresOf(form) : form;
+  const short = balanceAfter !== null && balanceAfter < 0;
+  const flags = form.flags.filter((flag) => flag === 'backdated' || (flag === 'overdraws' && !short));
+  return (
+    <View style={styles.facts}>
+      {balanceAfter !== null && (
+        <Fact
+          icon="data-usage"
+          tone={short ? 'danger' : undefined}
+          text={t(short ? 'detail.shortBy' : 'detail.leftAfter', { days: format.days(Math.abs(balanceAfter)) })}
+        />
+      )}
+      {form.kind === 'leave' && teamAway !== null && (
+        <Fact
+          icon="people-outline"
+          tone={teamAway > 0 ? 'warning' : undefined}
+          text={teamAway > 0 ? t('detail.teamAway', { count: teamAway }) : t('detail.noneAway')}
+        />
+      )}
+      {flags.map((flag) => (
+        <Fact key={flag} icon="warning-amber" tone="warning" text={t(`detail.flag.${flag}`)} />
+      ))}
+      {form.onBehalfOf && (
+        <Fact icon="swap-horiz" tone="info" text={t('detail.onBehalfOf', { name: form.onBehalfOf.displayName })} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  text: { flexShrink: 1 },
+});

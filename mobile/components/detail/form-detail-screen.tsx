@@ -1,0 +1,137 @@
+import { formEndpoints, type DateRange, type FormView, type LeaveData } from '@hr-approval/core';
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FormSheetProps, SheetAction } from '@/components/decisions/action-sheet';
+import { CorrectionSheet } from '@/components/decisions/correction-sheet';
+import { DecisionSheet } from '@/components/decisions/decision-sheet';
+import { NewsNotice } from '@/components/decisions/news-notice';
+import { ReassignSheet } from '@/components/decisions/reassign-sheet';
+import { Timeline } from '@/components/timeline/timeline';
+import { Button, EmptyState, FailureNotice, InnerScreen, ResourceState } from '@/components/ui';
+import { useMe } from '@/hooks/use-me';
+import { useOnline } from '@/hooks/use-online';
+import { useOpenForm, type OpenForm } from '@/hooks/use-open-form';
+import { useResource } from '@/hooks/use-resource';
+import type { KnownForm } from '@/lib/form-news';
+import { haptics } from '@/lib/haptics';
+
+import { ActionBar } from './action-bar';
+import { DoneNotice, NextFormButton } from './after-decision';
+import { BalanceCard } from './balance-card';
+import { FormFields } from './form-fields';
+import { FormHeading } from './form-heading';
+import { FormNotices } from './form-notices';
+import { TeamStrip } from './team-strip';
+
+function datedLeave(form: KnownForm): (LeaveData & DateRange) | null {
+  if (form.kind !== 'leave') return null;
+  const { startDate, endDate } = form.data;
+  return startDate && endDate ? { ...form.data, startDate, endDate } : null;
+}
+
+export function FormDetailScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const open = useOpenForm(id);
+  const { form, gone, news } = open;
+  const [sheet, setSheet] = useState<SheetAction | null>(null);
+  const [done, setDone] = useState<{ action: SheetAction; result: FormView } | null>(null);
+
+  const allowed = form && !gone ? form.allowedActions : [];
+  const deciding = allowed.includes('approve');
+  const [wasDeciding, setWasDeciding] = useState(deciding);
+  if (deciding && !wasDeciding) setWasDeciding(true);
+  // Of the first two in the inbox, at least one is not this form.
+  const queue = useResource(formEndpoints.list, wasDeciding ? { query: { inbox: '1', limit: 2 } } : null);
+  const offersNext = wasDeciding && !deciding && !gone && (done !== null || news !== null);
+
+  const footer = form && !gone && (allowed.length > 0 || news || done) && (
+    <>
+      {news && !sheet && (
+        <NewsNotice form={form} news={news} action={{ label: t('decision.news.dismiss'), onPress: open.dismissNews }} />
+      )}
+      {done?.result.version === form.version && <DoneNotice {...done} />}
+      {offersNext && <NextFormButton next={queue.data?.items.find((row) => row.id !== id)} />}
+      {!offersNext && allowed.length > 0 && <ActionBar form={form} onChoose={setSheet} />}
+    </>
+  );
+  const reassignInHeader = allowed.includes('reassign') && (deciding || offersNext);
+
+  return (
+    <InnerScreen
+      title={form ? t(`words.formName.${form.kind}`) : t('detail.title')}
+      onRefresh={open.refresh}
+      footer={footer}
+      actions={
+        reassignInHeader && (
+          <Button
+            compact
+            variant="plain"
+            label={t('decision.action.reassign')}
+            disabled={!online}
+            onPress={() => setSheet('reassign')}
+          />
+        )
+      }
+    >
+      <FormBody open={open} />
+      {form && sheet && (
+        <FormSheet
+          action={sheet}
+          open={open}
+          form={form}
+          onClose={() => setSheet(null)}
+          onDone={(result) => {
+            haptics.success();
+            setDone({ action: sheet, result });
+            setSheet(null);
+          }}
+        />
+      )}
+    </InnerScreen>
+  );
+}
+
+function FormBody({ open }: { open: OpenForm }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const myId = useMe().id;
+  const { form, view, error } = open;
+  // A link with a malformed id is refused as invalid, and leads nowhere either.
+  if (open.gone || error?.code === 'invalid') {
+    return (
+      <EmptyState
+        icon="visibility-off"
+        title={t('detail.gone.title')}
+        message={t('detail.gone.message')}
+        action={{ label: t('decision.next.none'), onPress: () => router.dismissTo('/') }}
+      />
+    );
+  }
+  if (!form) return <ResourceState resource={open} />;
+  const leave = datedLeave(form);
+  const seesTeam = form.status === 'pending' && form.requesterId !== myId;
+  return (
+    <>
+      {view && online && <FailureNotice error={error} onRetry={open.refresh} />}
+      <FormHeading form={form} />
+      <FormNotices form={form} view={view} />
+      <FormFields form={form} />
+      {!view && <ResourceState resource={open} />}
+      {view?.balances.map((effect) => (
+        <BalanceCard key={effect.year} effect={effect} />
+      ))}
+      {view && leave && seesTeam && <TeamStrip leave={leave} absences={view.teamAbsences} />}
+      {view && view.timeline.length > 0 && <Timeline view={view} />}
+    </>
+  );
+}
+
+function FormSheet({ action, ...props }: FormSheetProps & { action: SheetAction }): ReactNode {
+  if (action === 'reassign') return <ReassignSheet {...props} />;
+  if (action !== 'correct') return <DecisionSheet {...props} action={action} />;
+  const leave = datedLeave(props.form);
+  return leave && <CorrectionSheet {...props} leave={leave} />;
+}

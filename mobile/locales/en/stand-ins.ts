@@ -1,0 +1,31 @@
+export const standIns = {
+  title: 'Stand-ins',
+  intro:
+    'During the dates that you choose, a stand-in can decide on leave requests in your place, and you still can too. Disciplinary forms are never handed over.',
+  introFor:
+    "During the dates that you choose, a stand-in can decide on leave requests in this person's place. Disciplinary forms are never handed over.",
+  add: 'Name a stand-in',
+  empty: 'No stand-in is named',
+  given: 'Named stand-ins',
+  received: 'Standing in for',
+  active: 'Active now',
+  person: 'Stand-in',
+  pick: 'Choose a person',
+  from: 'First day',
+  until: 'Last day',
+  noPerson: 'Choose who will stand in.',
+  noDate: 'Choose a date.',
+  past: 'This date has passed.',
+  saved: '{{name}} will stand in',
+  end: 'End cover',
+  endFor: 'End the cover by {{name}}',
+  endTitle: 'End this cover?',
+  endMessage: '{{name}} will not be able to decide as a stand-in for {{dates}}.',
+  ended: 'The cover has ended',
+  offer: {
+    title: 'Away {{dates}}',
+    message: 'Nobody is covering approvals on these dates.',
+    accept: 'Choose a stand-in',
+    dismiss: 'Not now',
+  },
+};

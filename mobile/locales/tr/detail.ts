@@ -1,0 +1,68 @@
+import type * as en from '../en';
+import type { Wording } from '../wording';
+
+export const detail: Wording<typeof en.detail> = {
+  title: 'Form',
+  sent: 'Gönderim: {{date}}',
+  started: 'Oluşturma: {{date}}',
+  closed: 'Sonuçlanma: {{date}}',
+  pendingDays_one: '{{count, number}} gündür bekliyor',
+  pendingDays_other: '{{count, number}} gündür bekliyor',
+  sentToday: 'Bugün gönderildi',
+  step: 'Adım {{step}}/{{count}}',
+  files_one: '{{count}} ek',
+  files_other: '{{count}} ek',
+  about: '{{name}} hakkında',
+  onBehalfOf: '{{name}} adına vekâleten',
+  leftAfter: 'Kalacak: {{days}}',
+  shortBy: 'Bakiyeyi {{days}} aşıyor',
+  teamAway: 'Ekipten {{count}} kişi izinli',
+  noneAway: 'Ekipte başka izinli yok',
+  notFilled: 'Doldurulmadı',
+  urgency: {
+    started: 'İzin başladı',
+    today: 'Bugün başlıyor',
+    tomorrow: 'Yarın başlıyor',
+    soon: '{{count}} gün sonra başlıyor',
+    waiting_long: 'Gecikti',
+  },
+  correction: { shorten: 'Kısaltıldı', recount: 'Yeniden hesaplandı', cancel: 'İptal edildi' },
+  flag: {
+    backdated: 'Geriye dönük',
+    overdraws: 'Bakiyeyi aşıyor',
+    needs_approver: 'Onaycı gerekiyor',
+    uncovered: 'Onaycı yerinde değil',
+    needs_recount: 'Yeniden hesaplanmalı',
+  },
+  flagText: {
+    backdated: 'Bu izin, talep edilmeden önce başlamış.',
+    overdraws: 'Kalan yıllık izin bu talebe yetmiyor; son onay verilemez.',
+    overdrawsTogether: 'Bakiye bu talebe yetiyor, ancak onay bekleyen diğer taleplerle birlikte yetmiyor.',
+    needs_approver:
+      'Bu adımı onaylayabilecek kimse yok. Sistem yöneticisi başkasına atayana veya uygun biri bulunana kadar bekler.',
+    uncovered: 'Vekil bu formda karar veremiyor. Sistem yöneticisi başkasına atamazsa form onaycıyı bekler.',
+    needs_recount: 'Onaydan sonra tatiller veya çalışma haftası değişti. Sistem yöneticisi gün sayısını düzeltebilir.',
+  },
+  standInOf: 'Vekilleri: {{name}}',
+  coveringFor: '{{name}} adına vekâleten karar veriyorsunuz.',
+  limited: 'Bu form sizinle ilgilidir. Yorumlar, ekler ve onaycılar gizlidir.',
+  balance: {
+    title: '{{year}} yıllık izni',
+    before: 'Şu an kalan',
+    after: 'Onaylanırsa',
+    otherPending: 'Onay bekleyen diğer taleplerde {{days}} daha var.',
+    none: 'Bu yıl için yıllık izin hakkı tanımlanmamış.',
+  },
+  team: {
+    title: 'Bu tarihlerde ekip',
+    nobody: 'Ekipte izinli olan veya izin isteyen başka kimse yok.',
+    thisRequest: 'Bu talep',
+    approved: 'İzinli',
+    pending: 'Talep etti',
+    more: '{{count}} izin daha göster',
+  },
+  gone: {
+    title: 'Bu forma artık erişilemiyor',
+    message: 'Başka birine atanmış veya silinmiş olabilir. Yapmanız gereken bir işlem yok.',
+  },
+};

@@ -1,0 +1,46 @@
+import type * as en from '../en';
+import type { Wording } from '../wording';
+
+export const timeline: Wording<typeof en.timeline> = {
+  title: 'Onay geçmişi',
+  round: '{{round}}. tur',
+  step: '{{step}}. adım',
+  did: {
+    submit: '{{name}} onaya gönderdi',
+    resubmit: '{{name}} yeniden gönderdi',
+    approve: '{{name}} onayladı',
+    reject: '{{name}} reddetti',
+    return: '{{name}} iade etti',
+    withdraw: '{{name}} geri çekti',
+    skip: 'Adım atlandı',
+    reroute: '{{name}} adımı aktardı',
+    reassign: '{{name}} adımı başkasına atadı',
+    recount: 'İş günleri yeniden hesaplandı',
+    attach: '{{name}} ek yükledi: {{file}}',
+    detach: '{{name}} eki sildi: {{file}}',
+  },
+  corrected: {
+    shorten: '{{name}} izni kısalttı',
+    recount: '{{name}} izni yeniden hesapladı',
+    cancel: '{{name}} izni iptal etti',
+  },
+  system: { return: 'Otomatik olarak iade edildi', reroute: 'Adımın onaycısı değişti' },
+  why: {
+    recount: 'Tatiller veya çalışma haftası değişti.',
+    return: 'Bu tarihlerde iş günü kalmadı.',
+    reroute: 'Bir onaycının rolü veya hesabı değişti.',
+    newManager: 'Talep sahibinin yöneticisi değişti.',
+    unchanged: 'Hiçbir alan değiştirilmedi.',
+  },
+  nobody: 'Onaycı yok',
+  waitingFor: 'Onayı bekleniyor: {{names}}',
+  waitingForYou: 'Onayınız bekleniyor',
+  or: 'Diğer onaycı: {{names}}. İlk karar geçerlidir.',
+  willSkip: 'Atlanacak',
+  expected: 'Sırada',
+  yes: 'Evet',
+  no: 'Hayır',
+  blank: '(boş)',
+  readAll: 'Tamamını oku',
+  showLess: 'Daha az göster',
+};
