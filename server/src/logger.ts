@@ -24,6 +24,13 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (label) => ({ level: label }) },
       serializers: { err: describeError },
+      hooks: {
+        // With no message of its own, a line would borrow the error's as it is.
+        logMethod(parts, write) {
+          if (parts.length === 1 && typeof parts[0] === 'object') write.call(this, parts[0], '');
+          else write.apply(this, parts);
+        },
+      },
     },
     destination,
   );

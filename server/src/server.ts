@@ -60,8 +60,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       certificate: listener.certificate,
       async close() {
         const drained = listener.close();
-        api.cutStreams();
+        // Again and again, since a stream may be opening at this moment.
+        const cutting = setInterval(() => api.cutStreams(), 20);
         await Promise.all([drained, jobs.stop(), mailer?.close()]);
+        clearInterval(cutting);
         await app.close();
         await services.database.close();
       },

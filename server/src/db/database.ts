@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { Refusal } from '@hr-approval/core';
 import { sql, type Kysely } from 'kysely';
 import type pg from 'pg';
@@ -5,6 +7,7 @@ import type { Logger } from 'pino';
 
 import { Announcements, type AnnouncementListener } from './announcements';
 import { borrow, queryBuilder, type SendQuery } from './connection';
+import { DatabaseUnavailable } from './errors';
 import type { Announcement, Caller, OrgScope, Scope } from './scope';
 import type { Tables } from './tables';
 import { transact, type Mode, type Transaction } from './transaction';
@@ -37,6 +40,8 @@ export interface Replay {
 type Entry = Partial<OrgEntry & TokenEntry> & { mode: Mode; userId?: string };
 type Entered = Pick<OrgScope, 'org' | 'today'> & { caller: Caller | null; sealedReply: string | null };
 type Work<S, T> = (scope: S) => T | Promise<T>;
+
+const pingTimeoutMs = 4000;
 
 /** The only way to the data. Never open a transaction inside another: the embedded database has one connection. */
 export class Database {
@@ -86,7 +91,10 @@ export class Database {
   }
 
   async ping(): Promise<void> {
-    await sql`select 1`.execute(this.unscoped);
+    const silence = once(AbortSignal.timeout(pingTimeoutMs), 'abort').then(() => {
+      throw new DatabaseUnavailable(new Error('it does not answer'));
+    });
+    await Promise.race([sql`select 1`.execute(this.unscoped), silence]);
   }
 
   /** Returns the function that stops listening. */

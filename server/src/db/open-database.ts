@@ -1,9 +1,11 @@
 import pg from 'pg';
 
+import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { columnTypes } from './connection';
 import { Database, type DatabaseOptions } from './database';
-import { DatabaseUnavailable } from './errors';
+import { keepTidy } from './embedded-upkeep';
+import { DatabaseUnavailable, sqlState } from './errors';
 import { migrate } from './migrate';
 
 /** A PostgreSQL server, the embedded database in a folder, or the embedded database in memory. */
@@ -16,6 +18,9 @@ export function databaseLocation(settings: Settings): DatabaseLocation {
 
 // Compiling costs more than any of these short queries saves.
 const sessionSettings = `set jit = off; set timezone = 'UTC'; set datestyle = 'ISO'`;
+// A machine that vanishes in a transaction must not keep its organisation's lock for hours.
+const keepAliveSettings = 'set tcp_keepalives_idle = 20; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 4';
+const permissionDenied = '42501';
 const connectTimeoutMs = 3000;
 const queueTimeoutMs = 30_000;
 
@@ -29,9 +34,17 @@ class ImpatientClient extends pg.Client {
 /** Connects and migrates. Both kinds of database are driven through `pg`, so values and errors look the same. */
 export async function openDatabase(location: DatabaseLocation, options: DatabaseOptions): Promise<Database> {
   if (location !== 'memory' && 'url' in location) {
-    const config = { connectionString: location.url, keepAlive: true, application_name: 'hr-approval' };
+    const config = {
+      connectionString: location.url,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      application_name: 'hr-approval',
+    };
     const poolConfig = { ...config, Client: ImpatientClient, max: location.poolSize, pipeline: true };
-    const database = new Database(await migratedPool({ ...poolConfig, idleTimeoutMillis: 300_000 }), options);
+    const database = new Database(
+      await migratedPool({ ...poolConfig, idleTimeoutMillis: 300_000 }, keepAliveSettings),
+      options,
+    );
     await database.announcements.shareThrough({ ...config, connectionTimeoutMillis: connectTimeoutMs });
     return database;
   }
@@ -39,20 +52,26 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   const { startInMemory, startOnDisk } = await import('./embedded');
   const embedded = await (location === 'memory' ? startInMemory() : startOnDisk(location.dataDir));
   try {
-    return new Database(await migratedPool({ ...embedded.poolConfig, pipeline: true }), options, embedded.close);
+    const pool = await migratedPool({ ...embedded.poolConfig, pipeline: true });
+    const stopTidying = keepTidy(pool, options.logger);
+    return new Database(pool, options, () => {
+      stopTidying();
+      return embedded.close();
+    });
   } catch (error) {
     await embedded.close();
     throw error;
   }
 }
 
-async function migratedPool(config: pg.PoolConfig): Promise<pg.Pool> {
+async function migratedPool(config: pg.PoolConfig, moreSettings = ''): Promise<pg.Pool> {
   let role: string | null = null;
   const pool = new pg.Pool({
     ...config,
     types: columnTypes,
     connectionTimeoutMillis: queueTimeoutMs,
-    onConnect: (client) => client.query(`${sessionSettings}; ${role ? `set role ${pg.escapeIdentifier(role)}` : ''}`),
+    onConnect: (client) =>
+      client.query(`${sessionSettings}; ${moreSettings}; ${role ? `set role ${pg.escapeIdentifier(role)}` : ''}`),
   });
   // The pool drops an idle connection that breaks, and the next query reports the outage.
   pool.on('error', () => undefined);
@@ -65,6 +84,7 @@ async function migratedPool(config: pg.PoolConfig): Promise<pg.Pool> {
     return pool;
   } catch (error) {
     await pool.end();
-    throw error;
+    if (sqlState(error) !== permissionDenied) throw error;
+    throw new OperatorError(`The user in DATABASE_URL must own the database: ${(error as Error).message}.`);
   }
 }

@@ -88,7 +88,7 @@ export class Api {
           return JSON.parse(await key.once(replay, [input, fingerprint], async () => toJson(await work(scope))));
         });
       };
-      if (endpoint.produces === 'text/event-stream') {
+      if (endpoint.produces === 'text/event-stream' && !reply.raw.destroyed) {
         this.openStreams.add(reply.raw.once('close', () => this.openStreams.delete(reply.raw)));
       }
 
