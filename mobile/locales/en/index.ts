@@ -7,6 +7,7 @@ export { editor } from './editor';
 export { inbox } from './inbox';
 export { myForms } from './my-forms';
 export { notices } from './notices';
+export { people } from './people';
 export { problems } from './problems';
 export { profile } from './profile';
 export { signIn } from './sign-in';

@@ -26,6 +26,7 @@ export const units = {
   moveEffect_other: '{{count, number}} people move with it.',
   moveNote: 'Managers stay the same, and forms already submitted keep their approval steps.',
   conflict: 'Someone else has changed this unit: it is now {{name}}, under {{parent}}. Check it and save again.',
+  changed: 'Someone else has changed this unit, so it was not deleted',
   delete: 'Delete unit',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'Only a unit that nothing uses can be deleted.',

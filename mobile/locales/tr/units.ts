@@ -31,6 +31,7 @@ export const units: Wording<typeof en.units> = {
   moveNote: 'Yöneticiler değişmez; gönderilmiş formların onay adımları aynı kalır.',
   conflict:
     'Bu birimi başka biri değiştirdi. Güncel adı: {{name}}; üst birimi: {{parent}}. Kontrol edip yeniden kaydedin.',
+  changed: 'Birimi başka biri değiştirdiği için silinmedi',
   delete: 'Birimi sil',
   deleteTitle: '{{name}} silinsin mi?',
   deleteMessage: 'Yalnızca hiçbir yerde kullanılmayan birimler silinebilir.',

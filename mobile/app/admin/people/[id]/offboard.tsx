@@ -1,0 +1,1 @@
+export { OffboardingScreen as default } from '@/components/people/offboarding-screen';

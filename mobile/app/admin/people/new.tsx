@@ -1,0 +1,1 @@
+export { NewPersonScreen as default } from '@/components/people/new-person-screen';
