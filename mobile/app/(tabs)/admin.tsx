@@ -1,9 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { TabScreen } from '@/components/ui';
-
-export default function AdminRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.admin')} />;
-}
+export { AdminHome as default } from '@/components/admin/admin-home';

@@ -14,7 +14,6 @@ export const admin = {
     holidaysHint: 'They are not counted as leave',
     entitlements: 'Set annual leave for {{year}}',
     entitlementsHint: 'Annual leave cannot be requested without it',
-    chains: 'Check the approval chains',
   },
   attention: {
     title: 'Needs attention',

@@ -1,8 +1,9 @@
+import type { AuditAction } from '@hr-approval/core';
+
 export const audit = {
   system: 'The system',
   empty: 'Nothing has been changed yet',
   reason: 'Reason: {{reason}}',
-  change: 'from {{before}} to {{after}}',
   openForm: 'Open the form',
   yes: 'Yes',
   no: 'No',
@@ -37,7 +38,7 @@ export const audit = {
     'form.corrected': '{{actor}} corrected the approved leave of {{target}}',
     'cover.given': '{{actor}} named a stand-in for {{target}}',
     'cover.ended': '{{actor}} ended the stand-in for {{target}}',
-  },
+  } satisfies Record<AuditAction, string>,
   /** A label for each field of `before` and `after`. Fields without one, such as ids, are not shown. */
   fields: {
     code: 'Organisation code',

@@ -20,7 +20,6 @@ export const admin: Wording<typeof en.admin> = {
     holidaysHint: 'Tatil günleri izinden düşülmez',
     entitlements: '{{year}} yıllık izin haklarını girin',
     entitlementsHint: 'Hak tanımlanmadan yıllık izin talep edilemez',
-    chains: 'Onay zincirlerini gözden geçirin',
   },
   attention: {
     title: 'İşlem bekleyenler',

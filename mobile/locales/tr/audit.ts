@@ -5,7 +5,6 @@ export const audit: Wording<typeof en.audit> = {
   system: 'Sistem',
   empty: 'Henüz bir değişiklik yapılmadı',
   reason: 'Gerekçe: {{reason}}',
-  change: 'önce {{before}}, sonra {{after}}',
   openForm: 'Formu aç',
   yes: 'Evet',
   no: 'Hayır',

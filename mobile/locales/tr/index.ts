@@ -1,9 +1,12 @@
 export { admin } from './admin';
 export { audit } from './audit';
+export { calendar } from './calendar';
+export { chains } from './chains';
 export { common } from './common';
 export { decision } from './decision';
 export { detail } from './detail';
 export { editor } from './editor';
+export { entitlements } from './entitlements';
 export { inbox } from './inbox';
 export { myForms } from './my-forms';
 export { notices } from './notices';

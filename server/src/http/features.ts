@@ -10,6 +10,7 @@ import { notificationRoutes } from '../notifications/routes';
 import { peopleRoutes } from '../people/routes';
 import { profileRoutes } from '../profile/routes';
 import { unitRoutes } from '../units/routes';
+import { oversightRoutes } from '../oversight/routes';
 import type { Api } from './api';
 import { systemRoutes } from './system-routes';
 
@@ -19,6 +20,7 @@ export const features: ((api: Api) => void)[] = [
   authRoutes,
   chainRoutes,
   calendarRoutes,
+  oversightRoutes,
   entitlementRoutes,
   profileRoutes,
   formRoutes,

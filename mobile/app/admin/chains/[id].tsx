@@ -1,0 +1,1 @@
+export { ChainEditorScreen as default } from '@/components/chains/chain-editor-screen';

@@ -1,0 +1,1 @@
+export { FormTypesScreen as default } from '@/components/chains/form-types-screen';

@@ -1,0 +1,1 @@
+export { PersonEntitlementsScreen as default } from '@/components/entitlements/person-entitlements-screen';

@@ -1,0 +1,1 @@
+export { EntitlementsScreen as default } from '@/components/entitlements/entitlements-screen';

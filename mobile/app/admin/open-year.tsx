@@ -1,0 +1,1 @@
+export { OpenYearScreen as default } from '@/components/entitlements/open-year-screen';

@@ -1,0 +1,58 @@
+import { calendarDateSchema, formKinds, namedStepSchema, roles, type AuditRecord } from '@hr-approval/core';
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import type { audit } from '@/locales/en';
+
+import type { Formats } from './format';
+import { weekdayName } from './weekday-names';
+
+export interface AuditLine {
+  label: string;
+  /** Null for a fact that did not change, or that the entry only adds or takes away. */
+  before: string | null;
+  value: string;
+}
+
+const chainFactsSchema = z.object({ kind: z.enum(formKinds), steps: z.array(namedStepSchema) });
+
+export function chainFacts(facts: AuditRecord['after']): z.infer<typeof chainFactsSchema> | undefined {
+  return chainFactsSchema.safeParse(facts).data;
+}
+
+export function auditSentence(t: TFunction, { action, actorName, targetName, after }: AuditRecord): string {
+  const wordings: Record<string, string> = t('audit.actions', { returnObjects: true });
+  const kind = chainFacts(after)?.kind;
+  const names = { actor: actorName ?? t('audit.system'), target: kind ? t(`words.formName.${kind}`) : targetName };
+  // An app may be older than its server.
+  if (!(action in wordings)) return [names.actor, action, names.target].filter(Boolean).join(' · ');
+  return t(`audit.actions.${action as keyof typeof audit.actions}`, { replace: { ...after, ...names } });
+}
+
+function valueText(t: TFunction, format: Formats, field: string, value: unknown): string {
+  if (Array.isArray(value) && value.length > 0)
+    return format.list(value.map((item) => valueText(t, format, field, item)));
+  if (typeof value === 'boolean') return t(value ? 'audit.yes' : 'audit.no');
+  if (typeof value === 'number') {
+    if (field === 'countedWeekdays') return weekdayName(format, value);
+    return field === 'year' ? String(value) : format.number(value);
+  }
+  if (typeof value !== 'string') return t('common.none');
+  const role = field === 'roles' && roles.find((name) => name === value);
+  if (role) return t(`words.role.${role}`);
+  return /date$/i.test(field) && calendarDateSchema.safeParse(value).success ? format.date(value) : value;
+}
+
+/** The fields that changed or, when the entry has only one side, all of that side's. */
+export function auditLines(t: TFunction, format: Formats, { before, after }: AuditRecord): AuditLine[] {
+  const labels: Record<string, string> = t('audit.fields', { returnObjects: true });
+  const facts = { ...before, ...after };
+  return Object.entries(labels).flatMap(([field, label]): AuditLine[] => {
+    if (!(field in facts)) return [];
+    const value = valueText(t, format, field, facts[field]);
+    if (!before || !after || !(field in before && field in after))
+      return facts[field] === null ? [] : [{ label, before: null, value }];
+    const old = valueText(t, format, field, before[field]);
+    return old === value ? [] : [{ label, before: old, value }];
+  });
+}
