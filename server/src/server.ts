@@ -1,6 +1,7 @@
 import type { Endpoint } from '@hr-approval/core';
 import type { Logger } from 'pino';
 
+import { isBackupRunning } from './backup/queries';
 import type { Database } from './db/database';
 import { databaseLocation, openDatabase } from './db/open-database';
 import { buildApp, type AppOptions } from './http/app';
@@ -45,7 +46,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const transport = SMTP_URL && MAIL_FROM ? await openTransport(SMTP_URL, MAIL_FROM) : undefined;
     database = await openDatabase(location, { logger, publicUrl, clock, sendsMail: transport !== undefined });
     const mailer = transport && new Mailer(database, transport, logger);
-    const services: Services = { database, files: await openFileStore(settings), mailer, settings, logger, publicUrl };
+    const { unscoped } = database;
+    const files = await openFileStore(settings, () => isBackupRunning(unscoped));
+    const services: Services = { database, files, mailer, settings, logger, publicUrl };
     await options.prepare?.(services);
 
     const { app, api } = await buildApp(services, options);

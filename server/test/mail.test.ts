@@ -1,3 +1,4 @@
+import { peopleEndpoints } from '@hr-approval/core';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
@@ -234,6 +235,24 @@ test('a mailed invitation signs its reader in, and its link is never in the data
   await acceptInvitation(server.fetch, url, 'a brand new passphrase');
   const tokens = await signIn(server.fetch, company.code, { login: 'ayla', password: 'a brand new passphrase' });
   expect(tokens.access_token).toBeTruthy();
+});
+
+test('an administrator is not shown a link that is e-mailed, and a reset reaches its owner', async () => {
+  const { admin, mert } = (await newCompany()).people;
+  const add = (body) => admin.call(peopleEndpoints.create, { body: { displayName: 'Nur', ...body } });
+  expect(await add({ login: '7001' })).toHaveProperty('invitationUrl');
+  expect(await add({ login: '7002', email: 'nur@example.com' })).not.toHaveProperty('invitationUrl');
+  expect(await admin.call(peopleEndpoints.resetSignIn, { params: { id: mert.id } })).not.toHaveProperty(
+    'invitationUrl',
+  );
+  await deliverAfter(1);
+  expect(mailbox.of('nur@example.com')).toMatchObject([{ body: expect.stringContaining('/auth/invitation/') }]);
+  expect(
+    mailbox
+      .of('mert@example.com')
+      .map(({ subject }) => subject)
+      .sort(),
+  ).toEqual(['Admin giriş bilgilerinizi sıfırladı', 'Sample Company İK uygulaması için yeni şifrenizi belirleyin']);
 });
 
 // Only Linux answers on all of 127.0.0.0/8, which lets a second loopback address play another machine.

@@ -5,6 +5,7 @@ import { Command } from 'commander';
 import { DatabaseUnavailable } from '../db/errors';
 import { OperatorError } from '../operator-error';
 import { adminLinkCommand } from './admin-link';
+import { backupCommand, restoreCommand } from './backup';
 import { demoCommand } from './demo';
 import { orgCreateCommand } from './org-create';
 import { serveCommand } from './serve';
@@ -13,6 +14,8 @@ const program = new Command('hr-approval')
   .description('Leave and disciplinary approvals. Settings are read from environment variables.')
   .addCommand(demoCommand)
   .addCommand(serveCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .addCommand(
     new Command('org').description('manage organisations').addCommand(orgCreateCommand).addCommand(adminLinkCommand),
   );

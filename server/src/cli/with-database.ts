@@ -1,4 +1,4 @@
-import type { Database } from '../db/database';
+import type { Database, DatabaseOptions } from '../db/database';
 import { FolderInUse } from '../db/folder-lock';
 import { databaseLocation, openDatabase } from '../db/open-database';
 import { createLogger } from '../logger';
@@ -6,9 +6,12 @@ import { OperatorError } from '../operator-error';
 import { publicUrlOf, readSettings, type Settings } from '../settings';
 
 /** Opens the database that `serve` would use, for one command. */
-export async function withDatabase<T>(work: (database: Database, settings: Settings) => Promise<T>): Promise<T> {
+export async function withDatabase<T>(
+  work: (database: Database, settings: Settings) => Promise<T>,
+  given: Pick<DatabaseOptions, 'onlyMigrations'> = {},
+): Promise<T> {
   const settings = readSettings(process.env);
-  const options = { logger: createLogger('warn', process.stderr), publicUrl: publicUrlOf(settings) };
+  const options = { logger: createLogger('warn', process.stderr), publicUrl: publicUrlOf(settings), ...given };
   const database = await openDatabase(databaseLocation(settings), options).catch((error: unknown) => {
     if (!(error instanceof FolderInUse)) throw error;
     throw new OperatorError(

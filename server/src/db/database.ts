@@ -17,6 +17,8 @@ export interface DatabaseOptions {
   publicUrl: string;
   clock?: () => Date;
   sendsMail?: boolean;
+  /** For backup and restore. By default, all are applied. */
+  onlyMigrations?: string[];
 }
 
 interface OrgEntry {

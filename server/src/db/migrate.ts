@@ -9,7 +9,7 @@ const confinedRole = 'hr_approval';
  * Brings the schema up to date, one process at a time. Returns the role that connections must switch to, when the
  * one that they sign in with could bypass row-level security.
  */
-export async function migrate(client: pg.ClientBase): Promise<string | null> {
+export async function migrate(client: pg.ClientBase, wanted = Object.keys(migrations)): Promise<string | null> {
   await client.query('begin');
   await client.query(`select pg_advisory_xact_lock(hashtextextended('migrations', 0))`);
   const role = await dropPrivileges(client);
@@ -19,7 +19,7 @@ export async function migrate(client: pg.ClientBase): Promise<string | null> {
   if (unknown) throw new OperatorError(`The database was written by a newer version (it has migration ${unknown}).`);
 
   for (const [name, statements] of Object.entries(migrations)) {
-    if (applied.includes(name)) continue;
+    if (applied.includes(name) || !wanted.includes(name)) continue;
     await client.query(statements);
     await client.query('insert into migrations values ($1)', [name]);
   }

@@ -42,7 +42,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
     };
     const poolConfig = { ...config, Client: ImpatientClient, max: location.poolSize, pipeline: true };
     const database = new Database(
-      await migratedPool({ ...poolConfig, idleTimeoutMillis: 300_000 }, keepAliveSettings),
+      await migratedPool({ ...poolConfig, idleTimeoutMillis: 300_000 }, options, keepAliveSettings),
       options,
     );
     await database.announcements.shareThrough({ ...config, connectionTimeoutMillis: connectTimeoutMs });
@@ -52,7 +52,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   const { startInMemory, startOnDisk } = await import('./embedded');
   const embedded = await (location === 'memory' ? startInMemory() : startOnDisk(location.dataDir));
   try {
-    const pool = await migratedPool({ ...embedded.poolConfig, pipeline: true });
+    const pool = await migratedPool({ ...embedded.poolConfig, pipeline: true }, options);
     const stopTidying = keepTidy(pool, options.logger);
     return new Database(pool, options, () => {
       stopTidying();
@@ -64,7 +64,11 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   }
 }
 
-async function migratedPool(config: pg.PoolConfig, moreSettings = ''): Promise<pg.Pool> {
+async function migratedPool(
+  config: pg.PoolConfig,
+  { onlyMigrations }: DatabaseOptions,
+  moreSettings = '',
+): Promise<pg.Pool> {
   let role: string | null = null;
   const pool = new pg.Pool({
     ...config,
@@ -80,7 +84,7 @@ async function migratedPool(config: pg.PoolConfig, moreSettings = ''): Promise<p
     const client = await pool.connect().catch((error: unknown) => {
       throw new DatabaseUnavailable(error);
     });
-    role = await migrate(client).finally(() => client.release());
+    role = await migrate(client, onlyMigrations).finally(() => client.release());
     return pool;
   } catch (error) {
     await pool.end();

@@ -73,7 +73,7 @@ async function generatePair(host: string): Promise<string> {
   return `${pems.private.trim()}\n${pems.cert.trim()}\n`;
 }
 
-async function writeWhole(path: string, text: string): Promise<void> {
+export async function writeWhole(path: string, text: string): Promise<void> {
   await mkdir(dirname(path), { recursive: true, mode: 0o700 });
   const unfinished = `${path}.${process.pid}`;
   await writeFile(unfinished, text, { mode: 0o600, flush: true });

@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-
+import { removeOrphanedFiles } from '../attachments/orphan-service';
 import { deleteExpired } from '../auth/clean-up-queries';
 import { sendReminders } from '../forms/upkeep-service';
 import type { Job } from './runner';
@@ -20,10 +19,9 @@ export const schedule = {
     everyMs: hourMs,
     once: ({ database }) => deleteExpired(database),
   },
-  // A PostgreSQL server does this by itself. The embedded database never does.
-  vacuum: {
-    everyMs: hourMs,
-    once: async ({ database, settings }) => settings.DATABASE_URL ?? sql`vacuum analyze`.execute(database.unscoped),
+  orphanedFiles: {
+    everyMs: 24 * hourMs,
+    once: (services) => removeOrphanedFiles(services, new Date()),
   },
 } satisfies Record<string, Job>;
 

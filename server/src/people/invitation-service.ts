@@ -43,5 +43,5 @@ export async function resetPersonSignIn(scope: Scope, userId: string): Promise<I
   await markOutsiders(scope, [userId]);
   await recordAudit(scope, aboutPerson('user.sign_in_reset', person));
   await notify(scope, [{ userId, kind: 'sign_in_reset', formId: null, aboutName: scope.caller.displayName }]);
-  return withInvitation(scope, await resetSignIn(scope, userId));
+  return withInvitation(scope, await resetSignIn(scope, userId), 'reset');
 }

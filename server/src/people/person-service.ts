@@ -18,6 +18,8 @@ import { v7 as uuid } from 'uuid';
 import { recordAudit } from '../audit/record-audit';
 import { type Invitation, issueInvitation } from '../auth/access-service';
 import type { OrgScope, Scope } from '../db/scope';
+import type { InvitationKind } from '../mail/queries';
+import { mailInvitations } from '../mail/service';
 import { moveFormsToNewManagers } from '../forms/upkeep-service';
 import { auditOfChange } from './person-audit';
 import { checkPerson } from './person-checks';
@@ -43,8 +45,13 @@ export async function readPerson(scope: OrgScope, userId: string): Promise<Perso
   return person;
 }
 
-export async function withInvitation(scope: OrgScope, invitation: Invitation): Promise<InvitedPerson> {
-  return { ...(await readPerson(scope, invitation.userId)), invitationUrl: invitation.url };
+export async function withInvitation(
+  scope: OrgScope,
+  invitation: Invitation,
+  kind: InvitationKind = 'invitation',
+): Promise<InvitedPerson> {
+  const [unmailed] = await mailInvitations(scope, [invitation], kind);
+  return { ...(await readPerson(scope, invitation.userId)), invitationUrl: unmailed?.url };
 }
 
 /** The change that `edit` makes to the person, or nothing if it makes none. Undefined leaves a field as it is. */

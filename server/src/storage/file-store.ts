@@ -58,6 +58,7 @@ export class FileStore {
   constructor(
     private readonly backend: Backend,
     private readonly incomingFolder: string,
+    private readonly isBeingBackedUp?: () => Promise<boolean>,
   ) {}
 
   /** Writes `contents` to local disk for `use` to inspect. Whatever it does not keep is removed. */
@@ -82,9 +83,13 @@ export class FileStore {
     return this.receive(contents, (file) => file.keepAs(key));
   }
 
+  has(key: string): Promise<boolean> {
+    return this.backend.disk.exists(key);
+  }
+
   /** Null when there is no such file. */
   async get(key: string): Promise<Readable | null> {
-    return (await this.backend.disk.exists(key)) ? this.backend.disk.getStream(key) : null;
+    return (await this.has(key)) ? this.backend.disk.getStream(key) : null;
   }
 
   /** Every file, or those of one organisation: keys start with its id. */
@@ -92,9 +97,9 @@ export class FileStore {
     return filesOn(this.backend.disk, orgId ?? '/');
   }
 
-  /** Does nothing when there is no such file. */
-  delete(key: string): Promise<void> {
-    return this.backend.disk.delete(key);
+  /** Does nothing when there is no such file. During a backup, which may need it, it is left for the orphan sweep. */
+  async delete(key: string): Promise<void> {
+    if (!(await this.isBeingBackedUp?.())) await this.backend.disk.delete(key);
   }
 
   /** Removes what a killed server left of the uploads that it was receiving. Returns how many. */
@@ -110,8 +115,8 @@ export class FileStore {
   }
 }
 
-export async function openFileStore(settings: Settings): Promise<FileStore> {
+export async function openFileStore(settings: Settings, isBeingBackedUp?: () => Promise<boolean>): Promise<FileStore> {
   const { DATA_DIR, S3_BUCKET } = settings;
   const backend = S3_BUCKET ? await s3Backend(S3_BUCKET, settings) : folderBackend(join(DATA_DIR, 'files'));
-  return new FileStore(backend, join(DATA_DIR, 'incoming'));
+  return new FileStore(backend, join(DATA_DIR, 'incoming'), isBeingBackedUp);
 }
