@@ -14,7 +14,7 @@ export const audit = {
     'admin.recovered': 'The server’s operator reset the sign-in of {{target}}',
     'people.imported': '{{actor}} imported people from {{target}}',
     'payroll.exported': '{{actor}} took the payroll file for {{target}}',
-    'user.created': '{{actor}} added and invited {{target}}',
+    'user.created': '{{actor}} added {{target}}',
     'user.updated': '{{actor}} changed the details of {{target}}',
     'user.deactivated': '{{actor}} deactivated {{target}}',
     'user.reactivated': '{{actor}} reactivated {{target}}',

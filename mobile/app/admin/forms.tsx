@@ -1,0 +1,1 @@
+export { AllFormsScreen as default } from '@/components/admin/all-forms-screen';
