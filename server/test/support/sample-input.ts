@@ -33,13 +33,13 @@ function sample(schema: Schema, name: string, hint: Hint, withOptional: boolean)
 }
 
 /** A request that the endpoint's schemas accept, with its optional fields too where they go together. */
-export function sampleInput(endpoint: Endpoint, hint: Hint): Record<string, unknown> {
+export function sampleInput(endpoint: Endpoint, hint: Hint, optionalToo = true): Record<string, unknown> {
   const input: Record<string, unknown> = {};
   for (const part of ['params', 'query', 'body'] as const) {
     const schema = endpoint[part];
     if (!schema) continue;
     const described = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
-    const candidates = [true, false].map((withOptional) => sample(described, part, hint, withOptional));
+    const candidates = [optionalToo, false].map((withOptional) => sample(described, part, hint, withOptional));
     input[part] = candidates.find((candidate) => schema.safeParse(candidate).success);
     if (!input[part]) throw new Error(`Add a hint for the ${part}: ${schema.safeParse(candidates[1]).error}`);
   }
