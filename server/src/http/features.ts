@@ -1,4 +1,5 @@
 import { attachmentRoutes } from '../attachments/routes';
+import { importRoutes } from '../import/routes';
 import { payrollRoutes } from '../payroll/routes';
 import { authRoutes } from '../auth/routes';
 import { calendarRoutes } from '../calendar/routes';
@@ -27,6 +28,7 @@ export const features: ((api: Api) => void)[] = [
   delegationRoutes,
   notificationRoutes,
   attachmentRoutes,
+  importRoutes,
   payrollRoutes,
   peopleRoutes,
   unitRoutes,

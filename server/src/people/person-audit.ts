@@ -1,11 +1,14 @@
 import type { AuditAction, Person } from '@hr-approval/core';
 
 import type { AuditRecord } from '../audit/record-audit';
+import type { PersonRecord } from './person-queries';
 
 type Facts = Record<string, unknown>;
 
+export type AuditedPerson = PersonRecord & Pick<Person, 'managerName' | 'unitName'>;
+
 /** Grouped so that an id is always logged with the name that it had at the time. */
-function factsOf(person: Person): Facts[] {
+function factsOf(person: AuditedPerson): Facts[] {
   const { displayName, login, email, roles, active } = person;
   return [
     { displayName },
@@ -18,17 +21,17 @@ function factsOf(person: Person): Facts[] {
   ];
 }
 
-export function aboutPerson(action: AuditAction, { id, displayName }: Person): AuditRecord {
+export function aboutPerson(action: AuditAction, { id, displayName }: AuditedPerson): AuditRecord {
   return { action, targetId: id, targetName: displayName };
 }
 
-function actionOf(before: Person, after: Person): AuditAction {
+function actionOf(before: AuditedPerson, after: AuditedPerson): AuditAction {
   if (before.active === after.active) return 'user.updated';
   return after.active ? 'user.reactivated' : 'user.deactivated';
 }
 
 /** Holds only what changed. */
-export function auditOfChange(before: Person | null, after: Person): AuditRecord {
+export function auditOfChange(before: AuditedPerson | null, after: AuditedPerson): AuditRecord {
   if (!before) return { ...aboutPerson('user.created', after), after: Object.assign({}, ...factsOf(after)) };
   const [old, now] = [factsOf(before), factsOf(after)];
   const differs = (_: Facts, index: number): boolean => JSON.stringify(old[index]) !== JSON.stringify(now[index]);
