@@ -2,6 +2,7 @@ import { profileEndpoints } from '@hr-approval/core';
 import { create } from 'zustand';
 
 import { callApi, setTokenSource } from '@/lib/api';
+import { eraseCopies } from '@/lib/device-files';
 import { revokeTokens, type Tokens } from '@/lib/oidc';
 import { secretStorage } from '@/lib/secret-storage';
 import { keepTokens, type TokenKeeper } from '@/lib/token-keeper';
@@ -47,7 +48,7 @@ async function endSession(status: 'signed-out' | 'expired'): Promise<void> {
   setTokenSource(null);
   useSessionStore.setState({ status, owner: null });
   closeDrafts();
-  await Promise.all([secretStorage.remove(secretKey), eraseCaches()]);
+  await Promise.all([secretStorage.remove(secretKey), eraseCaches(), eraseCopies()]);
 }
 
 async function openPersonalData(owner: string): Promise<void> {

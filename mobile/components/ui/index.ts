@@ -10,6 +10,7 @@ export { Column, Row, Section } from './layout';
 export { FailureNotice, InlineNotice, OfflineNotice } from './notice';
 export { PagedList } from './paged-list';
 export { PersonPicker } from './person-picker';
+export { ProgressBar } from './progress-bar';
 export { LabelledValue, RuledRow, ToggleRow } from './rows';
 export { goBack, InnerScreen, TabScreen } from './screen';
 export { SelectField } from './select-field';

@@ -1,4 +1,5 @@
 export { admin } from './admin';
+export { attachments } from './attachments';
 export { audit } from './audit';
 export { calendar } from './calendar';
 export { chains } from './chains';
