@@ -46,8 +46,9 @@ export function createClient(serverFetch: Fetch, token?: string): Client {
   };
 
   const send: Client['send'] = (endpoint, input = {}) => {
-    const { params, query, body, form, idempotencyKey } = input as Record<string, never>;
-    const path = endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
+    const { form, idempotencyKey } = input;
+    const { params = {}, query, body } = input as Record<string, Record<string, string> | undefined>;
+    const path = endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]!));
     const pairs = Object.entries<string>(query ?? {}).filter(([, value]) => value !== undefined);
     const headers = new Headers();
     if (body !== undefined) headers.set('content-type', 'application/json');
