@@ -43,13 +43,12 @@ export interface FormActionState {
 // Shared, so that an unanswered decision keeps its key even if its sheet is closed and opened again.
 const sendKeyed = createKeyedSender();
 
-/** One action on an open form, from the moment that its sheet opens. It only ever sends a version that was seen. */
-export function useFormAction(open: OpenForm, form: KnownForm, action: FormAction): FormActionState {
+/** One action on an open form, chosen at version `openedAt`. It only ever sends a version that was seen. */
+export function useFormAction(open: OpenForm, form: KnownForm, action: FormAction, openedAt: number): FormActionState {
   const commentKey = `${useMe().id}/${form.id}`;
   const comment = useCommentStore((comments) => comments[commentKey] ?? '');
   const setComment = (text: string): void => useCommentStore.setState({ [commentKey]: text });
-  const [openedAt] = useState(form.version);
-  const [accepted, setAccepted] = useState(form.version);
+  const [accepted, setAccepted] = useState(openedAt);
   const task = useTask(({ route, body }: FormWrite) => {
     const input = { params: { id: form.id }, body: { ...body, version: accepted, comment: comment.trim() } };
     return sendKeyed(input, (idempotencyKey) => callApi(formEndpoints[route], { ...input, idempotencyKey }));

@@ -1,5 +1,7 @@
 import type { CalendarDate } from '@hr-approval/core';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
+
+import { todayIn } from '@/lib/calendar-date';
 
 import { useMe } from './use-me';
 
@@ -11,7 +13,5 @@ function everyMinute(notify: () => void): () => void {
 /** Today in the organisation's time zone, whatever the phone's is. */
 export function useToday(): CalendarDate {
   const timeZone = useMe().organisation.timezone;
-  // Swedish writes dates as YYYY-MM-DD.
-  const dates = useMemo(() => new Intl.DateTimeFormat('sv-SE', { timeZone }), [timeZone]);
-  return useSyncExternalStore(everyMinute, () => dates.format(new Date()));
+  return useSyncExternalStore(everyMinute, () => todayIn(timeZone));
 }

@@ -59,6 +59,15 @@ export function changeParts(
   return { label: word(`field.${field}`, field), from: sameMonth ? format.date(from, 'd') : show(from), to: show(to) };
 }
 
+/** An entry's changes, short enough for a notice: of a changed text it says only that it changed. */
+export function changeLines(t: TFunction, format: Formats, { detail }: TimelineEntry): string[] {
+  return (detail.changes ?? []).map((change) => {
+    const { label, from, to } = changeParts(t, format, change);
+    const isText = change.field === 'reason' || change.field === 'description';
+    return isText ? t('timeline.textChanged', { label }) : `${label} ${from} → ${to}`;
+  });
+}
+
 /** Where a form went after a decision; empty when it waits on nobody. */
 export function doneText(t: TFunction, { currentApprovers: approvers }: FormView): string {
   return approvers.length > 0 ? t('decision.nowWith', { names: stepApprovers(t, { approvers, skipped: false }) }) : '';

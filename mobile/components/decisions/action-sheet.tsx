@@ -1,7 +1,7 @@
 import { formLimits, problemOf, requireComment, type FormView } from '@hr-approval/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button, ConfirmSheet, OfflineNotice, TextField } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { useFormAction, type FormActionState, type FormWrite } from '@/hooks/use
 import { useOnline } from '@/hooks/use-online';
 import type { OpenForm } from '@/hooks/use-open-form';
 import type { KnownForm } from '@/lib/form-news';
+import { stepApprovers } from '@/lib/step-text';
 
 import { NewsNotice } from './news-notice';
 
@@ -17,6 +18,8 @@ export type SheetAction = 'approve' | 'reject' | 'return' | 'withdraw' | 'reassi
 export interface FormSheetProps {
   open: OpenForm;
   form: KnownForm;
+  /** The version that the person was looking at when they chose the action. */
+  openedAt: number;
   onDone(result: FormView): void;
   onClose(): void;
 }
@@ -31,20 +34,29 @@ interface ActionSheetProps extends FormSheetProps {
 
 const tones: Partial<Record<SheetAction, Tone>> = { reject: 'danger', return: 'warning', withdraw: 'danger' };
 
-/** Confirms one action on a form, with its comment. Mount it when it opens: that is the version that it sends. */
+/** Confirms one action on a form, with its comment. It is mounted only while it is open. */
 export function ActionSheet(props: ActionSheetProps): ReactElement {
   const { open, form, action, prepare, disabled, onDone, onClose, children } = props;
   const { t } = useTranslation();
   const online = useOnline();
-  const state = useFormAction(open, form, action);
-  const [tried, setTried] = useState(false);
+  const state = useFormAction(open, form, action, props.openedAt);
+  const [tries, setTries] = useState(0);
 
   const needsComment = action !== 'approve' && action !== 'withdraw';
   const lacksComment = needsComment && problemOf(() => requireComment(state.comment)) !== null;
-  const onward = action === 'approve' && (form.currentStepOrder ?? 0) < form.stepCount;
+  // Steps that will only be skipped do not count, which a list row cannot know.
+  const stepsLeft = open.view
+    ? open.view.upcomingSteps.slice(1).some(({ skipped }) => !skipped)
+    : (form.currentStepOrder ?? 0) < form.stepCount;
+  const onward = action === 'approve' && stepsLeft;
+  const nextStep = open.view?.upcomingSteps.slice(1).find((step) => step.approvers.length > 0);
+  const effect =
+    onward && nextStep
+      ? t('decision.effect.approveTo', { names: stepApprovers(t, nextStep) })
+      : t(`decision.effect.${onward ? 'approveOnward' : action}`);
 
   async function confirm(): Promise<void> {
-    setTried(true);
+    setTries(tries + 1);
     const write = prepare();
     if (!write || lacksComment) return;
     const result = await state.run(write);
@@ -55,20 +67,31 @@ export function ActionSheet(props: ActionSheetProps): ReactElement {
     <ConfirmSheet
       visible
       title={t(`decision.title.${action}`)}
-      message={state.stage === 'over' ? undefined : t(`decision.effect.${onward ? 'approveOnward' : action}`)}
+      message={state.stage === 'over' ? undefined : effect}
+      cancelLabel={state.stage === 'over' ? t('decision.news.back') : undefined}
       tone={tones[action]}
       confirmLabel={t(`decision.action.${action}`)}
       pending={state.pending}
       disabled={disabled || !online || state.stage !== 'ready'}
       error={state.error}
+      notice={
+        <>
+          <SheetNews form={form} state={state} gone={open.gone} />
+          <OfflineNotice message={t('decision.offline')} />
+        </>
+      }
       onConfirm={() => void confirm()}
       // The answer must find the sheet open, or a refusal would go unseen.
       onClose={() => !state.pending && onClose()}
     >
-      <SheetNews form={form} state={state} gone={open.gone} />
       {children}
-      <CommentField action={action} state={state} required={needsComment} missing={tried && lacksComment} />
-      <OfflineNotice message={t('decision.offline')} />
+      <CommentField
+        action={action}
+        state={state}
+        required={needsComment}
+        missing={tries > 0 && lacksComment}
+        tries={tries}
+      />
     </ConfirmSheet>
   );
 }
@@ -89,11 +112,17 @@ interface CommentFieldProps {
   state: FormActionState;
   required: boolean;
   missing: boolean;
+  tries: number;
 }
 
-function CommentField({ action, state, required, missing }: CommentFieldProps): ReactElement {
+function CommentField({ action, state, required, missing, tries }: CommentFieldProps): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState(required || state.comment !== '');
+  const input = useRef<TextInput>(null);
+  // On a small phone the field may lie out of view when its error appears.
+  useEffect(() => {
+    if (missing) input.current?.focus();
+  }, [missing, tries]);
   const isReason = action === 'reassign' || action === 'correct';
   if (!shown) {
     return (
@@ -110,6 +139,7 @@ function CommentField({ action, state, required, missing }: CommentFieldProps): 
   return (
     <TextField
       multiline
+      ref={input}
       autoFocus={!isReason}
       label={t(`decision.${isReason ? 'reason' : required ? 'comment' : 'optionalComment'}`)}
       hint={action === 'withdraw' ? undefined : t('decision.commentHint')}

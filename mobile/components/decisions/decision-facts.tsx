@@ -1,4 +1,4 @@
-import type { FormView } from '@hr-approval/core';
+import type { Absence } from '@hr-approval/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,11 +20,15 @@ export function Fact({ icon, text, tone }: { icon: IconName; text: string; tone?
   );
 }
 
-function figuresOf({ balances, teamAbsences }: FormView): { balanceAfter: number | null; teamAway: number } {
-  const left = balances.flatMap(({ after }) => after ?? []);
+function figuresOf(form: KnownForm): { balanceAfter: number | null; teamAway: number | null; teamAsked?: number } {
+  if (!('timeline' in form)) return form;
+  const left = form.balances.flatMap(({ after }) => after ?? []);
+  const people = (status: Absence['status']): number =>
+    new Set(form.teamAbsences.filter((absence) => absence.status === status).map(({ userId }) => userId)).size;
   return {
     balanceAfter: left.length > 0 ? Math.min(...left) : null,
-    teamAway: new Set(teamAbsences.map(({ userId }) => userId)).size,
+    teamAway: people('approved'),
+    teamAsked: people('pending'),
   };
 }
 
@@ -32,7 +36,7 @@ function figuresOf({ balances, teamAbsences }: FormView): { balanceAfter: number
 export function DecisionFacts({ form }: { form: KnownForm }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { balanceAfter, teamAway } = 'timeline' in form ? figuresOf(form) : form;
+  const { balanceAfter, teamAway, teamAsked = 0 } = figuresOf(form);
   const short = balanceAfter !== null && balanceAfter < 0;
   const flags = form.flags.filter((flag) => flag === 'backdated' || (flag === 'overdraws' && !short));
   return (
@@ -51,6 +55,7 @@ export function DecisionFacts({ form }: { form: KnownForm }): ReactElement {
           text={teamAway > 0 ? t('detail.teamAway', { count: teamAway }) : t('detail.noneAway')}
         />
       )}
+      {teamAsked > 0 && <Fact icon="hourglass-empty" text={t('detail.teamAsked', { count: teamAsked })} />}
       {flags.map((flag) => (
         <Fact key={flag} icon="warning-amber" tone="warning" text={t(`detail.flag.${flag}`)} />
       ))}

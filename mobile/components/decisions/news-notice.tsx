@@ -5,18 +5,18 @@ import { InlineNotice, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import type { FormNews, KnownForm } from '@/lib/form-news';
 import { joinFacts } from '@/lib/form-text';
-import { changeParts, entryHeadline } from '@/lib/timeline-text';
+import { changeLines, entryHeadline } from '@/lib/timeline-text';
 
 const entriesShown = 3;
 
-interface NewsNoticeProps extends Pick<ComponentProps<typeof InlineNotice>, 'action'> {
+interface NewsNoticeProps extends Pick<ComponentProps<typeof InlineNotice>, 'action' | 'dismiss'> {
   form: KnownForm;
   news: FormNews | null;
   advice?: string;
 }
 
 /** "This form changed; reloaded", then who did what and when. */
-export function NewsNotice({ form, news, advice, action }: NewsNoticeProps): ReactElement {
+export function NewsNotice({ form, news, advice, ...buttons }: NewsNoticeProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const lines = (news?.entries ?? [])
@@ -24,15 +24,12 @@ export function NewsNotice({ form, news, advice, action }: NewsNoticeProps): Rea
     .slice(-entriesShown)
     .flatMap((entry) => [
       joinFacts(entryHeadline(t, entry), format.dateTime(entry.at)),
-      ...(entry.detail.changes ?? [])
-        .filter(({ field }) => field !== 'reason' && field !== 'description')
-        .map((change) => changeParts(t, format, change))
-        .map(({ label, from, to }) => `${label} ${from} → ${to}`),
+      ...changeLines(t, format, entry),
     ]);
   if (news?.entries.length === 0) lines.push(t('decision.news.edited', { name: form.requesterName }));
 
   return (
-    <InlineNotice tone="warning" icon="update" title={t('problems.codes.version_conflict')} action={action}>
+    <InlineNotice tone="warning" icon="update" title={t('problems.codes.version_conflict')} {...buttons}>
       {[...lines, ...(advice ? [advice] : [])].map((line, index) => (
         <Text key={index} variant="small">
           {line}

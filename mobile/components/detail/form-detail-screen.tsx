@@ -36,7 +36,7 @@ export function FormDetailScreen({ id }: { id: string }): ReactElement {
   const online = useOnline();
   const open = useOpenForm(id);
   const { form, gone, news } = open;
-  const [sheet, setSheet] = useState<SheetAction | null>(null);
+  const [sheet, setSheet] = useState<{ action: SheetAction; openedAt: number } | null>(null);
   const [done, setDone] = useState<{ action: SheetAction; result: FormView } | null>(null);
 
   const allowed = form && !gone ? form.allowedActions : [];
@@ -45,19 +45,25 @@ export function FormDetailScreen({ id }: { id: string }): ReactElement {
   if (deciding && !wasDeciding) setWasDeciding(true);
   // Of the first two in the inbox, at least one is not this form.
   const queue = useResource(formEndpoints.list, wasDeciding ? { query: { inbox: '1', limit: 2 } } : null);
-  const offersNext = wasDeciding && !deciding && !gone && (done !== null || news !== null);
+  const offersNext = wasDeciding && !deciding && !gone;
+  const choose = (action: SheetAction): void => setSheet(form ? { action, openedAt: form.version } : null);
 
-  const footer = form && !gone && (allowed.length > 0 || news || done) && (
+  const footer = form && !gone && (allowed.length > 0 || news || done || offersNext) && (
     <>
       {news && !sheet && (
-        <NewsNotice form={form} news={news} action={{ label: t('decision.news.dismiss'), onPress: open.dismissNews }} />
+        <NewsNotice
+          form={form}
+          news={news}
+          dismiss={{ label: t('decision.news.dismiss'), onPress: open.dismissNews }}
+        />
       )}
       {done?.result.version === form.version && <DoneNotice {...done} />}
       {offersNext && <NextFormButton next={queue.data?.items.find((row) => row.id !== id)} />}
-      {!offersNext && allowed.length > 0 && <ActionBar form={form} onChoose={setSheet} />}
+      {!offersNext && allowed.length > 0 && <ActionBar form={form} onChoose={choose} />}
     </>
   );
-  const reassignInHeader = allowed.includes('reassign') && (deciding || offersNext);
+  // While the foot of the screen serves an approver, what they may do as an administrator moves to the header.
+  const headerAction = wasDeciding && (['reassign', 'correct'] as const).find((action) => allowed.includes(action));
 
   return (
     <InnerScreen
@@ -65,13 +71,13 @@ export function FormDetailScreen({ id }: { id: string }): ReactElement {
       onRefresh={open.refresh}
       footer={footer}
       actions={
-        reassignInHeader && (
+        headerAction && (
           <Button
             compact
             variant="plain"
-            label={t('decision.action.reassign')}
+            label={t(`decision.action.${headerAction}`)}
             disabled={!online}
-            onPress={() => setSheet('reassign')}
+            onPress={() => choose(headerAction)}
           />
         )
       }
@@ -79,13 +85,13 @@ export function FormDetailScreen({ id }: { id: string }): ReactElement {
       <FormBody open={open} />
       {form && sheet && (
         <FormSheet
-          action={sheet}
+          {...sheet}
           open={open}
           form={form}
           onClose={() => setSheet(null)}
           onDone={(result) => {
             haptics.success();
-            setDone({ action: sheet, result });
+            setDone({ action: sheet.action, result });
             setSheet(null);
           }}
         />

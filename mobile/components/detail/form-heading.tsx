@@ -18,6 +18,11 @@ export function FormHeading({ form }: { form: KnownForm }): ReactElement {
       <Row gap="md">
         {form.requesterName !== null && <Avatar name={form.requesterName} size={48} />}
         <View style={styles.names}>
+          {form.requesterName !== null && form.kind === 'disciplinary' && (
+            <Text variant="caption" weight="medium" color="muted">
+              {t('detail.raisedBy')}
+            </Text>
+          )}
           {form.requesterName !== null && <Text variant="title">{form.requesterName}</Text>}
           <Text variant="small" color="muted">
             {formAge(t, format, form)}

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StandInOffer } from '@/components/stand-ins/stand-in-offer';
 import { InlineNotice } from '@/components/ui';
 import { statusTones } from '@/constants/form-look';
+import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
 import type { KnownForm } from '@/lib/form-news';
-import { entryHeadline, entryNotes } from '@/lib/timeline-text';
+import { changeLines, entryHeadline, entryNotes } from '@/lib/timeline-text';
 
 interface FormNoticesProps {
   form: KnownForm;
@@ -18,11 +19,22 @@ interface FormNoticesProps {
 /** Whatever the reader should know before the fields: why it came back, what is unusual, and in whose name they act. */
 export function FormNotices({ form, view }: FormNoticesProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const mine = useMe().id === form.requesterId;
   const refused = mine && (form.status === 'returned' || form.status === 'rejected');
   const verdict = refused && view?.timeline.findLast(({ action }) => action === 'return' || action === 'reject');
+  const resubmission =
+    !mine && form.status === 'pending' && view?.timeline.findLast(({ action }) => action === 'resubmit');
   return (
     <>
+      {resubmission && (
+        <InlineNotice
+          tone="neutral"
+          icon="history"
+          title={t('detail.resubmitted')}
+          message={[...changeLines(t, format, resubmission), ...entryNotes(t, resubmission)].join('\n')}
+        />
+      )}
       {verdict && (
         <InlineNotice
           tone={statusTones[form.status]}

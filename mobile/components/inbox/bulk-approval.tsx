@@ -52,10 +52,10 @@ export function BulkApproval({ rows, listed, onApproved, onClose }: BulkApproval
       pending={decide.pending}
       disabled={!online}
       error={decide.error}
+      notice={<OfflineNotice message={t('decision.offline')} />}
       onConfirm={() => void approve()}
       onClose={() => !decide.pending && onClose()}
     >
-      <OfflineNotice message={t('decision.offline')} />
       {rows.map((row) => (
         <Card key={row.id}>
           <FormSummary form={row}>

@@ -60,6 +60,7 @@ export const WaitingRow = memo(function WaitingRow(props: WaitingRowProps): Reac
       >
         <FormSummary
           form={row}
+          opens={!selecting}
           leading={checkbox || undefined}
           status={urgency && <Tag tone="brand" icon="schedule" label={urgency} />}
         >
@@ -106,7 +107,7 @@ export const DecidedRow = memo(function DecidedRow({ row }: { row: FormRow }): R
       onPress={() => openForm(row)}
       style={[styles.row, styles.summary, { borderColor: colors.rule }]}
     >
-      <FormSummary form={row} status={<StatusTag status={row.status} />}>
+      <FormSummary opens form={row} status={<StatusTag status={row.status} />}>
         {(action === 'approve' || action === 'reject' || action === 'return') && (
           <Fact icon={decisionIcons[action]} text={joinFacts(t(`inbox.youDecided.${action}`), format.dateTime(at))} />
         )}
@@ -120,6 +121,6 @@ const styles = StyleSheet.create({
   row: { borderBottomWidth: 1, paddingBottom: space.md },
   summary: { paddingTop: space.md },
   checkbox: { width: tileSize, height: tileSize, alignItems: 'center', justifyContent: 'center' },
-  foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.xs },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.sm },
   meta: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', paddingLeft: tileSize + space.md },
 });

@@ -22,6 +22,7 @@ export function RowApproval({ row, onApproved, onClose }: RowApprovalProps): Rea
       action="approve"
       open={open}
       form={open.form ?? row}
+      openedAt={row.version}
       onClose={onClose}
       onDone={(result) => {
         onApproved();

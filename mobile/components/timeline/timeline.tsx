@@ -83,7 +83,7 @@ function PastStop({ entry, last }: { entry: TimelineEntry; last: boolean }): Rea
       {...entryLooks[entry.action]}
       when="past"
       title={entryHeadline(t, entry)}
-      caption={joinFacts(step && entry.action !== 'withdraw' && stepCaption(t, step), format.dateTime(entry.at))}
+      caption={joinFacts(format.dateTime(entry.at), step && entry.action !== 'withdraw' && stepCaption(t, step))}
       notes={entryNotes(t, entry)}
       last={last}
     >

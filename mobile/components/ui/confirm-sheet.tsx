@@ -23,6 +23,8 @@ interface ConfirmSheetProps {
   disabled?: boolean;
   /** Shown above the buttons. If trying again could work, the confirming button reads "Retry". */
   error?: ApiFailure | null;
+  /** Stays in view above the buttons, however far the content is scrolled. */
+  notice?: ReactNode;
   onConfirm(): void;
   onClose(): void;
   children?: ReactNode;
@@ -34,6 +36,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   const footer = (
     <>
+      {props.notice}
       <FailureNotice error={error} />
       <Row style={styles.buttons}>
         <Button grow variant="soft" tone="neutral" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />

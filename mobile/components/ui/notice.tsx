@@ -10,7 +10,7 @@ import { useProblemText } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
 import { ApiFailure } from '@/lib/api-failure';
 
-import { Button } from './button';
+import { Button, IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -29,6 +29,7 @@ interface InlineNoticeProps {
   title?: string;
   message?: string;
   action?: { label: string; onPress(): void };
+  dismiss?: { label: string; onPress(): void };
   children?: ReactNode;
 }
 
@@ -38,6 +39,7 @@ export function InlineNotice({
   title,
   message,
   action,
+  dismiss,
   children,
 }: InlineNoticeProps): ReactElement {
   const colors = useColors();
@@ -54,6 +56,11 @@ export function InlineNotice({
         {children}
         {action && <Button {...action} compact variant="outline" tone={tone} style={styles.action} />}
       </View>
+      {dismiss && (
+        <View style={styles.dismiss}>
+          <IconButton {...dismiss} icon="close" size={20} color={tone} />
+        </View>
+      )}
     </View>
   );
 }
@@ -88,5 +95,6 @@ export function OfflineNotice({ message }: { message?: string }): ReactElement |
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radii.md },
   body: { flex: 1, gap: space.xs },
+  dismiss: { margin: -space.md, marginLeft: -space.sm },
   action: { alignSelf: 'flex-start', marginTop: space.xs },
 });

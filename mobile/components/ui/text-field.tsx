@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -9,7 +9,7 @@ import { IconButton } from './button';
 import { FieldFrame, useFieldBox, type FieldProps } from './field-frame';
 import { Icon } from './icon';
 
-export function TextField(props: FieldProps & Omit<TextInputProps, 'style'>): ReactElement {
+export function TextField(props: FieldProps & Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> }): ReactElement {
   const { label, error, hint, disabled, style, ...input } = props;
   const colors = useColors();
   const box = useFieldBox(props);

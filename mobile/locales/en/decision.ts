@@ -19,6 +19,7 @@ export const decision = {
   },
   effect: {
     approve: 'Yours is the final approval.',
+    approveTo: 'It then goes to {{names}}.',
     approveOnward: 'It then goes on to the next step.',
     reject: 'This closes the form for good. To ask for a change, return it instead.',
     return: 'The requester can change it and send it again, from step 1.',
@@ -46,6 +47,7 @@ export const decision = {
     gone: 'It has been handed to someone else, or you no longer have access to it.',
     over: 'There is nothing left for you to confirm here.',
     accept: 'Go on with this version',
+    back: 'Go back',
     dismiss: 'Dismiss',
   },
   next: { waiting: 'Next form: {{name}}', none: 'Back to Inbox' },

@@ -14,6 +14,9 @@ export const detail = {
   leftAfter: '{{days}} left after',
   shortBy: '{{days}} over the balance',
   teamAway: '{{count}} of the team away',
+  teamAsked: '{{count}} asking for the same days',
+  raisedBy: 'Raised by',
+  resubmitted: 'Sent again after a return',
   noneAway: 'Nobody else away',
   notFilled: 'Not filled in',
   urgency: {

@@ -38,6 +38,7 @@ export const timeline = {
   yes: 'Yes',
   no: 'No',
   blank: '(empty)',
+  textChanged: '{{label}} changed',
   readAll: 'Read all',
   showLess: 'Show less',
 };

@@ -15,13 +15,14 @@ export const decision: Wording<typeof en.decision> = {
   title: {
     approve: 'Form onaylansın mı?',
     reject: 'Form reddedilsin mi?',
-    return: 'Düzeltme için iade edilsin mi?',
+    return: 'Form iade edilsin mi?',
     withdraw: 'Form geri çekilsin mi?',
     reassign: 'Adımı başkasına ata',
     correct: 'İzni düzelt',
   },
   effect: {
     approve: 'Son onayı siz veriyorsunuz.',
+    approveTo: 'Sizden sonraki onaycı: {{names}}',
     approveOnward: 'Form, onayınızdan sonra bir sonraki adıma geçer.',
     reject: 'Form kesin olarak kapanır. Değişiklik istiyorsanız iade edin.',
     return: 'Talep sahibi formu düzeltip yeniden gönderebilir; onay 1. adımdan başlar.',
@@ -49,6 +50,7 @@ export const decision: Wording<typeof en.decision> = {
     gone: 'Form başka birine atanmış veya erişiminiz sona ermiş.',
     over: 'Bu işlem artık yapılamıyor.',
     accept: 'Güncel hâliyle devam et',
+    back: 'Geri dön',
     dismiss: 'Uyarıyı kapat',
   },
   next: { waiting: 'Sıradaki form: {{name}}', none: 'Onaylara dön' },

@@ -17,7 +17,10 @@ export const detail: Wording<typeof en.detail> = {
   leftAfter: 'Kalacak: {{days}}',
   shortBy: 'Bakiyeyi {{days}} aşıyor',
   teamAway: 'Ekipten {{count}} kişi izinli',
-  noneAway: 'Ekipte başka izinli yok',
+  teamAsked: '{{count}} kişi aynı günleri istiyor',
+  raisedBy: 'Formu düzenleyen',
+  resubmitted: 'İade sonrası yeniden gönderildi',
+  noneAway: 'Ekipte izinli yok',
   notFilled: 'Doldurulmadı',
   urgency: {
     started: 'İzin başladı',

@@ -41,6 +41,7 @@ export const timeline: Wording<typeof en.timeline> = {
   yes: 'Evet',
   no: 'Hayır',
   blank: '(boş)',
+  textChanged: '{{label}} değişti',
   readAll: 'Tamamını oku',
   showLess: 'Daha az göster',
 };
