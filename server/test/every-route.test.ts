@@ -5,7 +5,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 
 import { encodeCursor } from '../src/db/paging';
 import { startTestServer } from './support';
-import { answer, requestsAbout, uploadOf } from './support/route-walk';
+import { answer, pdf, requestsAbout, uploadOf } from './support/route-walk';
 import { withOneFieldReplaced } from './support/sample-input';
 
 // The cases come from the routes that the server registered, so a new route is tested without being listed.

@@ -2,7 +2,7 @@ import type { Endpoint } from '@hr-approval/core';
 
 import { sampleInput } from './sample-input';
 
-const pdf = new Blob(['%PDF-1.4\n1 0 obj\n<<>>\nendobj\ntrailer\n<<>>\n%%EOF\n']);
+export const pdf = new Blob(['%PDF-1.4\n1 0 obj\n<<>>\nendobj\ntrailer\n<<>>\n%%EOF\n']);
 export function uploadOf(file = pdf, name = 'sample.pdf') {
   const form = new FormData();
   form.set('file', file, name);
