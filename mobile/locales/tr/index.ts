@@ -12,6 +12,8 @@ export { inbox } from './inbox';
 export { myForms } from './my-forms';
 export { notices } from './notices';
 export { people } from './people';
+export { payroll } from './payroll';
+export { peopleImport } from './people-import';
 export { problems } from './problems';
 export { profile } from './profile';
 export { signIn } from './sign-in';
