@@ -26,10 +26,11 @@ export type SaveIntent = 'save' | 'submit';
 export type ConflictChoice = 'both' | 'mine' | 'theirs';
 
 export type SaveResult =
-  { outcome: 'saved' | 'submitted'; formId: string } | { outcome: 'on-device' | 'conflict' | 'detached' };
+  | { outcome: 'saved' | 'submitted'; formId: string }
+  | { outcome: 'on-device' | 'conflict' | 'detached' | 'files-unsent' };
 
-/** Runs between saving and submitting, and resolves to the form's newest version. Throwing stops the submission. */
-export type UploadStep = (saved: FormView) => Promise<number>;
+/** Runs between saving and submitting, and resolves to the form's newest version, or to null if a file failed. */
+export type UploadStep = (saved: FormView) => Promise<number | null>;
 
 export interface DraftEditor {
   fields: UseFormReturn<DraftValues>;
@@ -60,7 +61,7 @@ const resolver: Resolver<DraftValues> = (values, context, options) =>
     options,
   );
 
-export function useDraftEditor(start: Draft, formTypes: FormType[], uploadFiles?: UploadStep): DraftEditor {
+export function useDraftEditor(start: Draft, formTypes: FormType[], uploadFiles: UploadStep): DraftEditor {
   const fields = useForm<DraftValues>({ defaultValues: start.values, resolver });
   const values = useWatch({ control: fields.control }) as DraftValues;
   /** As it was last saved, on the phone or on the server. */
@@ -97,7 +98,8 @@ export function useDraftEditor(start: Draft, formTypes: FormType[], uploadFiles?
     const formId = upload.form.id;
     // The same text has been submitted already, as when the reply to the last try was lost.
     if (!upload.form.allowedActions.includes('edit')) return { outcome: 'submitted', formId };
-    const version = uploadFiles ? await uploadFiles(upload.form) : upload.form.version;
+    const version = await uploadFiles(upload.form);
+    if (version === null) return { outcome: 'files-unsent' };
     if (intent === 'save') return { outcome: 'saved', formId };
     const action = upload.form.status === 'returned' ? 'resubmit' : 'submit';
     showForm(await callApi(formEndpoints.decide, { params: { id: formId }, body: { action, version } }));

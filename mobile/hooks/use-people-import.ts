@@ -59,10 +59,15 @@ export function usePeopleImport(): PeopleImport {
     setAttempt(next);
     setSent(0);
     if (dryRun) setReport(null);
-    if ((file.sizeBytes ?? 0) > importLimits.bytes) throw failureWithCode('file_too_large', 'Refused before it was sent.');
+    if ((file.sizeBytes ?? 0) > importLimits.bytes)
+      throw failureWithCode('file_too_large', 'Refused before it was sent.');
     const query = { dryRun: dryRun ? '1' : undefined, moveForms: moveForms ? '1' : undefined } as const;
     const options = { fields: { columns: JSON.stringify(columns) }, onProgress: setSent, replyTimeoutMs };
-    setReport(await sendKeyed(next, (idempotencyKey) => uploadFile(importEndpoints.people, { query }, file, { ...options, idempotencyKey })));
+    setReport(
+      await sendKeyed(next, (idempotencyKey) =>
+        uploadFile(importEndpoints.people, { query }, file, { ...options, idempotencyKey }),
+      ),
+    );
   });
 
   const again = (change: Partial<Attempt>): void => void (attempt && task.run({ ...attempt, ...change }));

@@ -3,13 +3,14 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AttachmentList } from '@/components/attachments/attachment-list';
 import type { FormSheetProps, SheetAction } from '@/components/decisions/action-sheet';
 import { CorrectionSheet } from '@/components/decisions/correction-sheet';
 import { DecisionSheet } from '@/components/decisions/decision-sheet';
 import { NewsNotice } from '@/components/decisions/news-notice';
 import { ReassignSheet } from '@/components/decisions/reassign-sheet';
 import { Timeline } from '@/components/timeline/timeline';
-import { Button, EmptyState, FailureNotice, InnerScreen, ResourceState } from '@/components/ui';
+import { Button, EmptyState, FailureNotice, InnerScreen, ResourceState, Section } from '@/components/ui';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
 import { useOpenForm, type OpenForm } from '@/hooks/use-open-form';
@@ -130,6 +131,11 @@ function FormBody({ open }: { open: OpenForm }): ReactElement {
         <BalanceCard key={effect.year} effect={effect} />
       ))}
       {view && leave && seesTeam && <TeamStrip leave={leave} absences={view.teamAbsences} />}
+      {view && view.attachments.length > 0 && (
+        <Section title={t('attachments.title')}>
+          <AttachmentList form={view} />
+        </Section>
+      )}
       {view && view.timeline.length > 0 && <Timeline view={view} />}
     </>
   );

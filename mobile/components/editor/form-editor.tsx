@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { AttachmentField } from '@/components/attachments/attachment-field';
 import { PlannedSteps } from '@/components/forms/planned-steps';
 import {
   Button,
@@ -24,6 +25,8 @@ import { useFormPreview } from '@/hooks/use-form-preview';
 import { useLeaveCount } from '@/hooks/use-leave-count';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOnline } from '@/hooks/use-online';
+import { useUploadQueue } from '@/hooks/use-upload-queue';
+import { ApiFailure, failureWithCode } from '@/lib/api-failure';
 import type { Draft } from '@/lib/draft';
 import { haptics } from '@/lib/haptics';
 import { useDraftStore } from '@/stores/draft-store';
@@ -40,9 +43,10 @@ const serverOnlyProblems: ProblemCode[] = ['overlap', 'no_approver', 'not_a_repo
 export function FormEditor({ start, formTypes }: { start: Draft; formTypes: FormType[] }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const editor = useDraftEditor(start, formTypes);
+  const [uploads, queue] = useUploadQueue();
+  const editor = useDraftEditor(start, formTypes, queue.send);
   const { fields, values, form, theirs, save, remove } = editor;
-  const guard = useLeaveGuard(editor.unsaved);
+  const guard = useLeaveGuard(editor.unsaved || uploads.length > 0);
   const count = useLeaveCount(values);
   const preview = useFormPreview(editor.formTypeId, values);
   const onDevice = useDraftStore((state) => start.id in state.drafts);
@@ -53,6 +57,7 @@ export function FormEditor({ start, formTypes }: { start: Draft; formTypes: Form
   const returned = form?.status === 'returned';
   const returnEntry = returned ? form.timeline.findLast((entry) => entry.action === 'return') : undefined;
   const deletable = form ? form.allowedActions.includes('delete') : onDevice && editor.isNew;
+  const fileFailed = uploads.some(({ error }) => error);
   const previewProblem = preview?.problem && serverOnlyProblems.includes(preview.problem.code) ? preview.problem : null;
   // A problem with one field is shown beside that field.
   const blocker = count.problem ? (count.problem.fields ? null : count.problem) : previewProblem;
@@ -60,6 +65,8 @@ export function FormEditor({ start, formTypes }: { start: Draft; formTypes: Form
   function finish(result: SaveResult): void {
     if (result.outcome === 'conflict') return setSheet('versions');
     if (result.outcome === 'detached') return showToast({ tone: 'warning', title: t('editor.outcome.detached') });
+    if (result.outcome === 'files-unsent' || fileFailed)
+      return showToast({ tone: 'warning', title: t('attachments.unsent') });
     guard.release();
     showToast({ tone: 'success', title: t(`editor.outcome.${result.outcome}`) });
     if ('formId' in result) openDetail(result.formId);
@@ -78,6 +85,16 @@ export function FormEditor({ start, formTypes }: { start: Draft; formTypes: Form
     const saved = await save.run(next);
     if (saved.ok) finish(saved.data);
     else if (saved.error) haptics.error();
+  }
+
+  // A file needs a form to belong to, so picking one saves the draft, and the editor stays open.
+  async function sendFiles(): Promise<void> {
+    setIntent('save');
+    const saved = await save.run('save');
+    if (!saved.ok) return saved.error ? queue.fail(saved.error) : undefined;
+    const { outcome } = saved.data;
+    if (outcome === 'saved' || outcome === 'files-unsent') return;
+    queue.fail(outcome === 'on-device' ? new ApiFailure('unreachable') : failureWithCode('version_conflict', outcome));
   }
 
   function pointToErrors(): void {
@@ -101,6 +118,7 @@ export function FormEditor({ start, formTypes }: { start: Draft; formTypes: Form
   const footer = (
     <>
       <OfflineNotice message={t('editor.offline')} />
+      {fileFailed && online && <InlineNotice tone="warning" message={t('attachments.unsent')} />}
       <FailureNotice
         error={(online && saveError) || blocker}
         onRetry={intent === 'submit' ? submit : () => run('save')}
@@ -118,7 +136,12 @@ export function FormEditor({ start, formTypes }: { start: Draft; formTypes: Form
           grow
           label={t(returned ? 'editor.resubmit' : 'editor.submit')}
           loading={save.pending && intent === 'submit'}
-          disabled={!online || (save.pending && intent !== 'submit') || (blocker !== null && blocker === count.problem)}
+          disabled={
+            !online ||
+            fileFailed ||
+            (save.pending && intent !== 'submit') ||
+            (blocker !== null && blocker === count.problem)
+          }
           onPress={submit}
         />
       </Row>
@@ -166,6 +189,7 @@ export function FormEditor({ start, formTypes }: { start: Draft; formTypes: Form
       ) : (
         <DisciplinaryFields control={fields.control} subjectLocked={returned} />
       )}
+      <AttachmentField form={form} uploads={uploads} queue={queue} saving={save.pending} onSend={sendFiles} />
       {preview && preview.steps.length > 0 && (
         <Section title={t('words.route.title')}>
           <Card>

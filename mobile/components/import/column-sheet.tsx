@@ -25,7 +25,13 @@ export function ColumnSheet({ layout, onSave, onClose }: ColumnSheetProps): Reac
       title={t('peopleImport.columns.title')}
       subtitle={t('peopleImport.columns.hint')}
       onClose={onClose}
-      footer={<Button label={t('peopleImport.columns.check')} disabled={!columns.login && !columns.email} onPress={() => onSave(columns)} />}
+      footer={
+        <Button
+          label={t('peopleImport.columns.check')}
+          disabled={!columns.login && !columns.email}
+          onPress={() => onSave(columns)}
+        />
+      }
     >
       {importFields.map((field) => (
         <SelectField

@@ -28,7 +28,15 @@ export function ColumnSummary({ layout, disabled, onChange }: ColumnSummaryProps
   return (
     <Section
       title={t('peopleImport.columns.title')}
-      action={<Button compact variant="soft" label={t('peopleImport.columns.change')} disabled={disabled} onPress={() => setEditing(true)} />}
+      action={
+        <Button
+          compact
+          variant="soft"
+          label={t('peopleImport.columns.change')}
+          disabled={disabled}
+          onPress={() => setEditing(true)}
+        />
+      }
     >
       {matched.length > 0 && (
         <Card flush>

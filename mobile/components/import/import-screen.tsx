@@ -4,7 +4,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button, Card, EmptyState, FailureNotice, InlineNotice, InnerScreen, OfflineNotice, RuledRow, ToggleRow,
+  Button,
+  Card,
+  EmptyState,
+  FailureNotice,
+  InlineNotice,
+  InnerScreen,
+  OfflineNotice,
+  RuledRow,
+  ToggleRow,
 } from '@/components/ui';
 import { useOnline } from '@/hooks/use-online';
 import { type PeopleImport, usePeopleImport } from '@/hooks/use-people-import';
@@ -20,7 +28,11 @@ function Introduction(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <EmptyState icon="upload-file" title={t('peopleImport.intro.title')} message={t('peopleImport.intro.message', limits)} />
+      <EmptyState
+        icon="upload-file"
+        title={t('peopleImport.intro.title')}
+        message={t('peopleImport.intro.message', limits)}
+      />
       <Card flush>
         {(['login', 'displayName', 'email', 'manager', 'unit', 'roles', 'annualEntitled'] as const).map((field) => (
           <RuledRow key={field} label={t(`peopleImport.fields.${field}`)} hint={t(`peopleImport.intro.${field}`)} />
@@ -39,10 +51,27 @@ function Verdict({ report, failure, error, retry }: PeopleImport): ReactElement 
     const title = t('peopleImport.badRowCount', { count: report.badRowCount });
     return <InlineNotice tone="danger" title={title} message={t('peopleImport.failures.bad_rows')} />;
   }
-  if (failure) return <InlineNotice tone="danger" message={t(`peopleImport.failures.${failure.reason}`, { ...limits, value: failure.value })} />;
+  if (failure)
+    return (
+      <InlineNotice
+        tone="danger"
+        message={t(`peopleImport.failures.${failure.reason}`, { ...limits, value: failure.value })}
+      />
+    );
   if (!report) return null;
-  if (!report.dryRun) return <InlineNotice tone="success" title={t('peopleImport.done')} message={report.created > 0 ? t('peopleImport.inviteNext') : undefined} />;
-  return <InlineNotice message={t(report.created + report.updated > 0 ? 'peopleImport.ready' : 'peopleImport.nothingToDo')} />;
+  if (!report.dryRun)
+    return (
+      <InlineNotice
+        tone="success"
+        title={t('peopleImport.done')}
+        message={report.created > 0 ? t('peopleImport.inviteNext') : undefined}
+      />
+    );
+  return (
+    <InlineNotice
+      message={t(report.created + report.updated > 0 ? 'peopleImport.ready' : 'peopleImport.nothingToDo')}
+    />
+  );
 }
 
 export function ImportScreen(): ReactElement {
@@ -61,7 +90,11 @@ export function ImportScreen(): ReactElement {
       <OfflineNotice />
       {done && <Button label={t('peopleImport.seePeople')} onPress={() => router.replace('/admin/people')} />}
       {changeCount > 0 && (
-        <Button label={t('peopleImport.apply', { count: changeCount })} disabled={blocked} onPress={() => state.apply(moveForms)} />
+        <Button
+          label={t('peopleImport.apply', { count: changeCount })}
+          disabled={blocked}
+          onPress={() => state.apply(moveForms)}
+        />
       )}
       <Button
         variant={done || changeCount > 0 ? 'plain' : 'filled'}
@@ -73,7 +106,11 @@ export function ImportScreen(): ReactElement {
   );
 
   return (
-    <InnerScreen title={t('peopleImport.title')} subtitle={[file?.name, report?.sheet].filter(Boolean).join(' · ')} footer={footer}>
+    <InnerScreen
+      title={t('peopleImport.title')}
+      subtitle={[file?.name, report?.sheet].filter(Boolean).join(' · ')}
+      footer={footer}
+    >
       {!file && <Introduction />}
       {progress ? (
         <ImportProgress {...progress} rows={report?.rows} />

@@ -24,7 +24,9 @@ function GrowingList<Item>({ title, items, cut, render }: GrowingListProps<Item>
   return (
     <Section title={title}>
       {items.slice(0, shown).map(render)}
-      {shown < items.length && <Button variant="plain" label={t('peopleImport.showMore')} onPress={() => setShown(shown + pageSize)} />}
+      {shown < items.length && (
+        <Button variant="plain" label={t('peopleImport.showMore')} onPress={() => setShown(shown + pageSize)} />
+      )}
       {shown >= items.length && cut && (
         <Text variant="small" color="muted">
           {t('peopleImport.listCut', { count: items.length })}
@@ -37,7 +39,8 @@ function GrowingList<Item>({ title, items, cut, render }: GrowingListProps<Item>
 function BadRowCard({ row, code, value, other }: BadRow): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const values = code === 'below_used' ? { value: format.days(Number(value)), other: format.days(Number(other)) } : { value, other };
+  const values =
+    code === 'below_used' ? { value: format.days(Number(value)), other: format.days(Number(other)) } : { value, other };
   return (
     <Card contentStyle={styles.card}>
       <Text variant="small" weight="semibold" color="danger">
@@ -69,7 +72,9 @@ function ChangeCard({ kind, login, displayName, fields }: ImportedChange): React
     return typeof value === 'number' ? format.days(value) : (value ?? t('common.none'));
   };
   // A new person's name is the card's title, and everyone is an employee.
-  const worthShowing = fields.filter(({ field, to }) => !isNew || (field !== 'displayName' && String(to) !== 'employee'));
+  const worthShowing = fields.filter(
+    ({ field, to }) => !isNew || (field !== 'displayName' && String(to) !== 'employee'),
+  );
   return (
     <Card contentStyle={styles.card}>
       <Row>

@@ -20,7 +20,11 @@ export function ReportSummary({ report }: { report: ImportReport }): ReactElemen
         <Row gap="xs" style={styles.figures}>
           {figures.map((figure) => (
             <Column key={figure} accessible gap="xs" style={styles.figure}>
-              <Text variant="headline" centered color={report[figure] > 0 && figure !== 'unchanged' ? 'brand' : 'muted'}>
+              <Text
+                variant="headline"
+                centered
+                color={report[figure] > 0 && figure !== 'unchanged' ? 'brand' : 'muted'}
+              >
                 {format.number(report[figure])}
               </Text>
               <Text variant="caption" centered color="secondary">

@@ -5,7 +5,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Button, Card, FailureNotice, IconButton, InlineNotice, InnerScreen, OfflineNotice, Row, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  FailureNotice,
+  IconButton,
+  InlineNotice,
+  InnerScreen,
+  OfflineNotice,
+  Row,
+  Text,
+} from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
 import { useTask } from '@/hooks/use-write';
@@ -23,7 +33,9 @@ export function PayrollScreen(): ReactElement {
 
   const save = useTask<void, void>(async () => {
     const label = { name: t('payroll.fileName', { month }), mimeType: 'text/csv' };
-    await handOver(await keepDownload('payroll', label, downloadBytes(payrollEndpoints.leaveFile, { query: { month } })));
+    await handOver(
+      await keepDownload('payroll', label, downloadBytes(payrollEndpoints.leaveFile, { query: { month } })),
+    );
   });
 
   const footer = (
@@ -44,7 +56,11 @@ export function PayrollScreen(): ReactElement {
     <InnerScreen title={t('payroll.title')} footer={footer}>
       <Card>
         <Row>
-          <IconButton icon="chevron-left" label={t('payroll.previousMonth')} onPress={() => setDay(addMonths(day, -1))} />
+          <IconButton
+            icon="chevron-left"
+            label={t('payroll.previousMonth')}
+            onPress={() => setDay(addMonths(day, -1))}
+          />
           <Text variant="heading" centered aria-live="polite" style={styles.month}>
             {format.date(`${month}-01`, 'LLLL yyyy')}
           </Text>

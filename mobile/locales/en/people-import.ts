@@ -74,7 +74,8 @@ export const peopleImport = {
     too_large: 'The workbook holds too many cells. Copy the people to a new workbook, or save them as "CSV UTF-8".',
     no_login_column: 'No heading was recognised as an employee number or an e-mail address. Match the columns below.',
     heading_not_found: 'The file has no heading "{{value}}". Match the columns below.',
-    heading_repeated: 'More than one column looks like "{{value}}". Choose one below, or rename the others in the file.',
+    heading_repeated:
+      'More than one column looks like "{{value}}". Choose one below, or rename the others in the file.',
     bad_rows: 'Nothing has been imported. Correct the file, then choose it again.',
   } satisfies Record<ImportFailure['reason'], string>,
   badRows: {
@@ -90,7 +91,8 @@ export const peopleImport = {
     email_taken: '{{other}} already signs in with {{value}}.',
     name_missing: '{{value}} is new, so a name is needed.',
     name_invalid: 'The name is too long: "{{value}}".',
-    manager_unknown: 'The manager "{{value}}" is neither in the file nor in the organisation. Give their employee number or e-mail address.',
+    manager_unknown:
+      'The manager "{{value}}" is neither in the file nor in the organisation. Give their employee number or e-mail address.',
     manager_inactive: 'The manager {{value}} is inactive.',
     manager_loop: 'Reporting to {{value}} would put this person under themselves.',
     unit_invalid: '"{{value}}" cannot be the name or path of a unit.',

@@ -71,11 +71,14 @@ export const peopleImport: Wording<typeof en.peopleImport> = {
     unreadable: 'Dosya okunamadı. Parolasız "Excel Çalışma Kitabı (.xlsx)" veya "CSV UTF-8" olarak kaydedin.',
     bad_quotes: '{{value}}. satırdaki bir tırnak işareti hücrenin sonunda kapatılmamış.',
     no_people: 'Dosyada başlıkların altında kimse yok.',
-    too_many_rows: 'Tek seferde en fazla {{rows, number}} kişi aktarılabilir. Dosyayı, yöneticiler önce gelecek şekilde bölün.',
-    too_large: 'Çalışma kitabında çok fazla hücre var. Listeyi yeni bir kitaba kopyalayın veya "CSV UTF-8" olarak kaydedin.',
+    too_many_rows:
+      'Tek seferde en fazla {{rows, number}} kişi aktarılabilir. Dosyayı, yöneticiler önce gelecek şekilde bölün.',
+    too_large:
+      'Çalışma kitabında çok fazla hücre var. Listeyi yeni bir kitaba kopyalayın veya "CSV UTF-8" olarak kaydedin.',
     no_login_column: 'Sicil numarası veya e-posta sütunu bulunamadı. Aşağıdan sütunları eşleştirin.',
     heading_not_found: 'Dosyada "{{value}}" başlığı yok. Aşağıdan sütunları eşleştirin.',
-    heading_repeated: '"{{value}}" başlığına benzeyen birden fazla sütun var. Aşağıdan birini seçin veya diğerlerinin adını değiştirin.',
+    heading_repeated:
+      '"{{value}}" başlığına benzeyen birden fazla sütun var. Aşağıdan birini seçin veya diğerlerinin adını değiştirin.',
     bad_rows: 'Hiçbir kayıt aktarılmadı. Dosyayı düzeltip yeniden seçin.',
   },
   badRows: {
@@ -85,13 +88,15 @@ export const peopleImport: Wording<typeof en.peopleImport> = {
     login_invalid: '"{{value}}" sicil numarası olamaz.',
     login_rounded: 'Numara {{value}} olarak yuvarlanmış. Sütunu metin olarak biçimlendirip numarayı yeniden girin.',
     login_repeated: '{{value}}, {{other}}. satırda da var.',
-    login_zeros: '{{value}}, kayıtlı {{other}} numarasından yalnızca baştaki sıfırlarla ayrılıyor. Sütunu metin olarak biçimlendirin.',
+    login_zeros:
+      '{{value}}, kayıtlı {{other}} numarasından yalnızca baştaki sıfırlarla ayrılıyor. Sütunu metin olarak biçimlendirin.',
     email_invalid: '"{{value}}" geçerli bir e-posta adresi değil.',
     email_repeated: '{{value}} adresi {{other}}. satırdaki kişiye de ait.',
     email_taken: '{{value}} adresini {{other}} kullanıyor.',
     name_missing: '{{value}} yeni bir kayıt olduğu için adı soyadı gerekli.',
     name_invalid: 'Ad çok uzun: "{{value}}".',
-    manager_unknown: 'Yönetici "{{value}}" dosyada da kuruluşta da bulunamadı. Sicil numarasını veya e-posta adresini yazın.',
+    manager_unknown:
+      'Yönetici "{{value}}" dosyada da kuruluşta da bulunamadı. Sicil numarasını veya e-posta adresini yazın.',
     manager_inactive: 'Yönetici {{value}} pasif durumda.',
     manager_loop: 'Yöneticisi {{value}} olursa kişi kendi kendine bağlanmış olur.',
     unit_invalid: '"{{value}}" bir birim adı veya yolu olamaz.',

@@ -22,13 +22,14 @@ function decode(bytes: Uint8Array): string {
 }
 
 /** The separator under which the best row of headings appears. */
-function chooseDelimiter(text: string, columns: ImportColumns): string {
+function chooseDelimiter(text: string, columns: ImportColumns): { delimiter: string; width: number } {
   const trials = delimiters.map((delimiter) => {
     const options = { ...layout, delimiter, relax_quotes: true, skip_records_with_error: true };
     const rows = parseAtOnce(text.slice(0, chunkBytes), options).filter(isFilled);
-    return { delimiter, score: findHeadingRow(rows, columns).score };
+    const { index, score } = findHeadingRow(rows, columns);
+    return { delimiter, score, width: rows[index]?.length ?? 1 };
   });
-  return trials.reduce((best, trial) => (trial.score > best.score ? trial : best)).delimiter;
+  return trials.reduce((best, trial) => (trial.score > best.score ? trial : best));
 }
 
 async function* chunksOf(bytes: Buffer): AsyncGenerator<Buffer> {
@@ -38,9 +39,10 @@ async function* chunksOf(bytes: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
+/** The first line is not the file's own, and is row 0. */
 async function parseRows(bytes: Buffer, options: Options): Promise<TableRow[]> {
   const rows: TableRow[] = [];
-  let number = 0;
+  let number = -1;
   try {
     for await (const cells of Readable.from(chunksOf(bytes)).pipe(parse(options)) as AsyncIterable<string[]>) {
       number++;
@@ -52,13 +54,15 @@ async function parseRows(bytes: Buffer, options: Options): Promise<TableRow[]> {
     if (!(error instanceof CsvError)) throw error;
     // A quote inside a bare cell (Ali "Can" Kaya) is harmless. One that opens a cell can swallow the rows after it.
     if (error.code === 'INVALID_OPENING_QUOTE') return parseRows(bytes, { ...options, relax_quotes: true });
-    throw importFailed({ reason: 'bad_quotes', value: String(Number(error.records) + 1) });
+    throw importFailed({ reason: 'bad_quotes', value: String(error.records) });
   }
 }
 
 export async function readCsv(bytes: Uint8Array, columns: ImportColumns): Promise<Table> {
   const text = decode(bytes);
   if (text.includes('\0')) throw importFailed({ reason: 'not_utf8' });
-  const rows = await parseRows(Buffer.from(text), { ...layout, delimiter: chooseDelimiter(text, columns) });
+  const { delimiter, width } = chooseDelimiter(text, columns);
+  // The parser is several times slower on rows that differ in width from its first, as all do under a title.
+  const rows = await parseRows(Buffer.from(`${delimiter.repeat(width - 1)}\n${text}`), { ...layout, delimiter });
   return { rows, sheet: null, cellsCanSlip: true };
 }

@@ -53,6 +53,11 @@ export async function insertUnits({ db, org }: OrgScope, units: UnitRecord[]): P
       as unit (id uuid, name text, "nameKey" text, "sortKey" text, "parentUnitId" uuid)`.execute(db);
 }
 
+/** Without this, the planner takes a freshly imported organisation for an empty one, and every look-up becomes a scan. */
+export async function refreshStatistics({ db }: OrgScope): Promise<void> {
+  await sql`analyze users, units, leave_balances`.execute(db);
+}
+
 /** Lets people be written in batches, although a manager or a freed address may come in a later one. */
 export async function deferChecks({ db }: OrgScope): Promise<void> {
   await sql`set constraints all deferred`.execute(db);

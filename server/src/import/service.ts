@@ -11,7 +11,7 @@ import { settlePeople } from '../people/settle-service';
 import { importFailed } from './failure';
 import { type Entry, withoutZeros } from './identities';
 import { type ImportPlan, planImport } from './plan';
-import { deferChecks, insertUnits, selectAllUnits, selectKnownPeople } from './queries';
+import { deferChecks, insertUnits, refreshStatistics, selectAllUnits, selectKnownPeople } from './queries';
 import type { PeopleFile } from './read-file';
 import { changedFields, reportOf, withNames } from './report';
 import { forEachPolitely } from './table';
@@ -24,6 +24,7 @@ export interface ImportOptions {
 
 /** Keeps each statement, and so each pause of the embedded database, short. */
 const batchSize = 2000;
+const largeImport = 200;
 
 async function planFor(scope: Scope, file: PeopleFile, year: number): Promise<ImportPlan> {
   const names = new Set(file.people.flatMap(({ login, email, manager }) => [login, email, manager]));
@@ -78,7 +79,14 @@ async function apply(scope: Scope, plan: ImportPlan, changed: Entry[], year: num
     });
     await recordAudit(scope, ...entries);
   });
-  await inBatches(changed, (batch) => writeBatch(scope, plan, batch, year, reason));
+  const write = (batch: Entry[]): Promise<void> => writeBatch(scope, plan, batch, year, reason);
+  await write(changed.slice(0, largeImport));
+  if (changed.length > largeImport) {
+    // Once so that the remaining rows are written by index, and again for whatever reads them all.
+    await refreshStatistics(scope);
+    await inBatches(changed.slice(largeImport), write);
+    await refreshStatistics(scope);
+  }
   await settlePeople(scope, changed);
 }
 
