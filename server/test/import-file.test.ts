@@ -51,6 +51,8 @@ describe('CSV as people save it', () => {
       'with spaces of every kind': clean.replaceAll(';', '\u00a0; ').replace('Çağrı ', '\u200bÇağrı  '),
       'with decomposed letters': clean.normalize('NFD'),
       'with guarded zeros': clean.replace('0042', '="0042"').replace(';0007', ";'0007"),
+      'with whole numbers written as decimals': clean.replaceAll(/(0007|20)\b/g, '$1.0'),
+      'with a note in an empty row': `${clean.replace('\n', ';Not\n')};;;;kontrol edildi`,
       'with a dash for no manager': clean.replace(';;20', ';-;20'),
       'with two columns for the name':
         'Employee ID,Name,Surname,Manager,Entitlement\n0042,Çağrı,Işık,0007,14.5\n0007,İpek,Şahin,,20',

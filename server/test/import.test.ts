@@ -157,7 +157,7 @@ describe('updating', () => {
   });
 
   it('places units the same way whatever the order of the rows', async () => {
-    const rows = ['1,A,KALİTE', '2,B,Üretim > Kalite', '3,C,Fabrika > Üretim'];
+    const rows = ['1,A,KALİTE', '2,B,Üretim > Kalite', '3,C,Fabrika > Üretim', '4,D,Fabrika.'];
     for (const order of [rows, rows.toReversed()]) {
       const company = await server.company();
       await runImport(company, lines('login,name,unit', ...order));

@@ -26,14 +26,14 @@ export interface PersonRow {
   annualEntitled?: number;
 }
 
-/** The text as a person sees it: without invisible characters, or the marks that keep Excel from dropping zeros. */
+/** The text as it is meant: no invisible characters, no marks that guard zeros from Excel, and 12 for 12.0. */
 export function cleanCell(cell: string): string {
   return cell
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
-    .replace(/^="(.*)"$|^'(\d+)$/, '$1$2');
+    .replace(/^="(.*)"$|^'(\d+)$|^(\d+)[.,]0$/, '$1$2$3');
 }
 
 const nothing = /^([-–—]*|null|none|n\/a|yok)$/i;

@@ -39,10 +39,13 @@ export async function readPeopleFile(bytes: Uint8Array, columns: ImportColumns):
   if (!headings) throw importFailed({ reason: 'no_people' });
   const { indexes, layout } = matchColumns(headings, columns);
 
+  const used = Object.values(indexes);
   // Printed reports repeat their headings on every page.
+  const isHeadings = (cells: string[]): boolean => used.every((at) => cleanCell(cells[at] ?? '') === headings[at]);
+  const saysSomething = (cells: string[]): boolean => used.some((at) => cells[at]?.trim());
   const body = rows
     .slice(index + 1)
-    .filter(({ cells }) => !isTotal(cells) && !headings.every((heading, at) => cleanCell(cells[at] ?? '') === heading));
+    .filter(({ cells }) => saysSomething(cells) && !isTotal(cells) && !isHeadings(cells));
   if (body.length === 0) throw importFailed({ reason: 'no_people' });
   if (body.length > importLimits.rows) throw importFailed({ reason: 'too_many_rows' });
 

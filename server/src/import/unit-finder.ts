@@ -54,7 +54,9 @@ export class UnitFinder {
   }
 
   private named(name: string): UnitRecord[] {
-    const units = this.byName.get(searchKey(name)) ?? [];
+    const key = searchKey(name);
+    const withOtherEnding = key.endsWith('.') ? key.slice(0, -1) : `${key}.`;
+    const units = this.byName.get(key) ?? this.byName.get(withOtherEnding) ?? [];
     // Of "ÜRETİM" and "Üretim", a new unit takes the second.
     for (const unit of units) if (this.created.has(unit) && isShouted(unit.name) && !isShouted(name)) unit.name = name;
     return units;

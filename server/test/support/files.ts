@@ -1,12 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs';
 
 import { attachmentEndpoints } from '@hr-approval/core';
-import type { TestContext } from 'vitest';
 
 import type { Person } from './company';
 
 /** A real file from outside the project. The test skips when it is absent. */
-export function sharedFile({ skip }: TestContext, path: string) {
+export function sharedFile({ skip }: { skip(absent: boolean, reason: string): void }, path: string) {
   const url = new URL(`../../../../shared/data/${path}`, import.meta.url);
   skip(!existsSync(url), `../shared/data/${path} is absent`);
   return readFileSync(url);
