@@ -16,6 +16,7 @@ import { signOut, useSessionStore } from '@/stores/session-store';
 
 const mockDisk = new Map();
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-image-manipulator', () => ({
@@ -72,7 +73,7 @@ class StandInRequest {
 const permission = (status: string) =>
   ({ status, granted: status === 'granted', canAskAgain: status !== 'denied' }) as never;
 const button = (name: string | RegExp) => screen.getByRole('button', { name });
-const press = (name: string | RegExp) => act(async () => fireEvent.press(button(name)));
+const press = (name: string | RegExp) => act(async () => void fireEvent.press(button(name)));
 const report = {
   uri: 'file:///cache/DocumentPicker/1.pdf',
   name: 'İş göremezlik.pdf',
