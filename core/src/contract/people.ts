@@ -28,6 +28,9 @@ export type PersonGap = (typeof personGaps)[number];
 /** The most people that one move takes. Their teams follow them and are not counted. */
 export const moveLimit = 200;
 
+/** The most people that one call invites by e-mail. */
+export const mailInvitationLimit = 10_000;
+
 export const personSchema = personRefSchema.extend({
   orgId: idSchema,
   login: z.string(),
@@ -258,6 +261,21 @@ export const peopleEndpoints = defineEndpoints({
     summary: 'Send a new invitation, which voids any earlier one',
     params: idParams,
     response: invitedPersonSchema,
+  },
+  mailable: {
+    ...reading,
+    path: '/admin/users/invitations',
+    summary: 'How many of the matching people need an invitation and can be e-mailed one',
+    query: peopleFilterSchema,
+    response: z.object({ people: z.int() }),
+  },
+  inviteByMail: {
+    ...restructuring,
+    method: 'POST',
+    path: '/admin/users/invitations',
+    summary: 'E-mail an invitation to the next 10,000 of those people',
+    query: peopleFilterSchema,
+    response: z.object({ people: z.int() }),
   },
   revokeInvitation: {
     ...restructuring,

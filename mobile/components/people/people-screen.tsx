@@ -25,6 +25,7 @@ import { useTask } from '@/hooks/use-write';
 import { callApi } from '@/lib/api';
 import { filtersOfLink, type PeopleLink } from '@/lib/people-filters';
 
+import { MailInvitations } from './mail-invitations';
 import { MoveSheet } from './move-sheet';
 import { AppliedFilters, PeopleFilterSheet } from './people-filter-controls';
 import { PersonCard } from './person-card';
@@ -124,6 +125,7 @@ export function PeopleScreen(): ReactElement {
         onChange={setRole}
       />
       <AppliedFilters filters={filters} onChange={setFilters} />
+      {!selecting && !q && role === 'employee' && <MailInvitations query={query} />}
       {!narrowed && counts?.employee === 1 && (
         <InlineNotice
           title={t('people.aloneTitle')}

@@ -144,6 +144,17 @@ export const people = {
     copied: 'Copied',
     failed: 'That did not work. Select the link above and copy it.',
   },
+  mailing: {
+    offer_one: '{{count, number}} person on this list has an e-mail address and no invitation that works.',
+    offer_other: '{{count, number}} people on this list have an e-mail address and no invitation that works.',
+    action: 'Invite by e-mail',
+    title_one: 'Invite {{count, number}} person?',
+    title_other: 'Invite {{count, number}} people?',
+    message: 'Each gets a link of their own, at which they choose a password.',
+    confirm: 'Send',
+    done_one: '{{count, number}} invitation is on its way',
+    done_other: '{{count, number}} invitations are on their way',
+  },
   deactivate: {
     action: 'Deactivate',
     hint: 'For a long absence. They keep their team.',

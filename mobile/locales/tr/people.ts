@@ -140,13 +140,24 @@ export const people: Wording<typeof en.people> = {
     passOn:
       'Bu bağlantıyı yalnızca {{name}} ile paylaşın. Tek kullanımlıktır ve bir daha gösterilmez. Son geçerlilik: {{date}}.',
     mailed: 'Bağlantı e-postayla gönderiliyor. Tek kullanımlıktır. Son geçerlilik: {{date}}.',
-    then: 'Şifresini belirledikten sonra {{code}} kuruluş kodu ve {{login}} giriş adıyla giriş yapar.',
+    then: 'Şifresini belirledikten sonra {{code}} kurum kodu ve {{login}} giriş adıyla giriş yapar.',
     message:
-      '{{company}} sizi İK Onay uygulamasına davet ediyor. Bu bağlantıdan şifrenizi belirleyin; ardından {{code}} kuruluş kodu ve {{login}} giriş adıyla giriş yapın.',
+      '{{company}} sizi İK Onay uygulamasına davet ediyor. Bu bağlantıdan şifrenizi belirleyin; ardından {{code}} kurum kodu ve {{login}} giriş adıyla giriş yapın.',
     share: 'Bağlantıyı paylaş',
     copy: 'Bağlantıyı kopyala',
     copied: 'Kopyalandı',
     failed: 'İşlem yapılamadı. Yukarıdaki bağlantıyı seçip kopyalayın.',
+  },
+  mailing: {
+    offer_one: 'Bu listede e-posta adresi olan {{count, number}} çalışanın geçerli bir daveti yok.',
+    offer_other: 'Bu listede e-posta adresi olan {{count, number}} çalışanın geçerli bir daveti yok.',
+    action: 'E-postayla davet et',
+    title_one: '{{count, number}} çalışan davet edilsin mi?',
+    title_other: '{{count, number}} çalışan davet edilsin mi?',
+    message: 'Her çalışana, şifresini belirleyeceği kişiye özel bir bağlantı gönderilir.',
+    confirm: 'Gönder',
+    done_one: '{{count, number}} davet gönderiliyor',
+    done_other: '{{count, number}} davet gönderiliyor',
   },
   deactivate: {
     action: 'Pasife al',

@@ -22,7 +22,7 @@ export interface Recipient {
 }
 
 // Of a person aliased `u`. A login may be a work e-mail address.
-const address = sql`coalesce(u.email, substring(u.login from '^[^@[:space:]<>(),;:"]+@[^@[:space:]<>(),;:"]+$'))`;
+export const address = sql`coalesce(u.email, substring(u.login from '^[^@[:space:]<>(),;:"]+@[^@[:space:]<>(),;:"]+$'))`;
 
 export function insertNoticeMail({ org, now }: OrgScope, notices: NoticeDraft[]): RawBuilder<unknown> {
   return sql`

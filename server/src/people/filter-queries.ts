@@ -1,7 +1,6 @@
-import { type PeopleFilter, type PersonGap, type Role, searchKey } from '@hr-approval/core';
+import { type PeopleFilter, type PersonGap, type Role, searchKey, type SignInState } from '@hr-approval/core';
 import { type RawBuilder, sql } from 'kysely';
 
-import { signInState } from '../auth/credential-queries';
 import type { OrgScope } from '../db/scope';
 import { unitSubtree } from '../units/queries';
 import { leadersUnder } from './tree-queries';
@@ -28,6 +27,16 @@ export function holdsRole(role: Role): RawBuilder<boolean> {
   return role === 'approver' ? sql`(${granted} or u.team_size > 0)` : granted;
 }
 
+/** The same states as the `signInState` column, in a form that needs no look-up for each person. */
+export function inSignInState({ now }: OrgScope, state: SignInState): RawBuilder<boolean> {
+  const credentials = sql`select from credentials c where c.user_id = u.id`;
+  if (state === 'none')
+    return sql`not exists (${credentials} and num_nonnulls(c.password_hash, c.invitation_hash) > 0)`;
+  if (state === 'ready') return sql`exists (${credentials} and c.password_hash is not null)`;
+  return sql`exists (${credentials} and c.password_hash is null and c.invitation_hash is not null
+    and c.invitation_expires_at ${state === 'invited' ? sql`>` : sql`<=`} ${now})`;
+}
+
 function mentions(word: string): RawBuilder<boolean> {
   return sql`(strpos(u.name_key, ${word}) > 0 or strpos(u.login_key, ${word}) > 0 or strpos(u.email_key, ${word}) > 0)`;
 }
@@ -45,7 +54,7 @@ export function matchesFilter(scope: OrgScope, filter: PeopleFilter): RawBuilder
     filter.status && (filter.status === 'active' ? sql`u.active` : sql`not u.active`),
     filter.unitId && sql`u.unit_id in ${unitSubtree(filter.unitId)}`,
     filter.managerId && sql`u.manager_id = ${filter.managerId}`,
-    filter.signIn && sql`${signInState(scope)} = ${filter.signIn}`,
+    filter.signIn && inSignInState(scope, filter.signIn),
     filter.filter && hasGap(scope, filter.filter),
     filter.canManage && couldManage(filter.canManage),
   ];

@@ -1,12 +1,14 @@
-import { type InvitedPerson, type Person, Refusal } from '@hr-approval/core';
+import { type InvitedPerson, mailInvitationLimit, type PeopleFilter, type Person, Refusal } from '@hr-approval/core';
 
 import { recordAudit } from '../audit/record-audit';
-import { issueInvitation, resetSignIn, revokeInvitation } from '../auth/access-service';
+import { issueInvitation, issueInvitations, resetSignIn, revokeInvitation } from '../auth/access-service';
 import type { Scope } from '../db/scope';
 import { markOutsiders } from '../forms/upkeep-service';
+import { mailInvitations } from '../mail/service';
 import { notify } from '../notifications/service';
 import { aboutPerson } from './person-audit';
-import { readPerson, withInvitation } from './person-service';
+import { countUninvited, selectUninvited } from './person-queries';
+import { deliverInvitation, readPerson } from './person-service';
 
 async function readActive(scope: Scope, userId: string): Promise<Person> {
   const person = await readPerson(scope, userId);
@@ -22,7 +24,21 @@ export async function invitePerson(scope: Scope, userId: string): Promise<Invite
   }
   await markOutsiders(scope, [userId]);
   await recordAudit(scope, aboutPerson('user.invited', person));
-  return withInvitation(scope, await issueInvitation(scope, userId));
+  return deliverInvitation(scope, await issueInvitation(scope, userId));
+}
+
+export async function countMailable(scope: Scope, filter: PeopleFilter): Promise<{ people: number }> {
+  return { people: scope.sendsMail ? await countUninvited(scope, filter) : 0 };
+}
+
+/** For the people of an import. It leaves alone anyone whose link still works, so repeating it is harmless. */
+export async function inviteByMail(scope: Scope, filter: PeopleFilter): Promise<{ people: number }> {
+  const people = scope.sendsMail ? await selectUninvited(scope, filter, mailInvitationLimit) : [];
+  const userIds = people.map(({ id }) => id);
+  await markOutsiders(scope, userIds);
+  await recordAudit(scope, ...people.map((person) => aboutPerson('user.invited', person)));
+  await mailInvitations(scope, await issueInvitations(scope, userIds), 'invitation');
+  return { people: people.length };
 }
 
 export async function withdrawInvitation(scope: Scope, userId: string): Promise<Person> {
@@ -43,5 +59,5 @@ export async function resetPersonSignIn(scope: Scope, userId: string): Promise<I
   await markOutsiders(scope, [userId]);
   await recordAudit(scope, aboutPerson('user.sign_in_reset', person));
   await notify(scope, [{ userId, kind: 'sign_in_reset', formId: null, aboutName: scope.caller.displayName }]);
-  return withInvitation(scope, await resetSignIn(scope, userId), 'reset');
+  return deliverInvitation(scope, await resetSignIn(scope, userId), 'reset');
 }

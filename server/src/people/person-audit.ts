@@ -1,4 +1,4 @@
-import type { AuditAction, Person } from '@hr-approval/core';
+import type { AuditAction, Person, PersonRef } from '@hr-approval/core';
 
 import type { AuditRecord } from '../audit/record-audit';
 import type { PersonRecord } from './person-queries';
@@ -21,7 +21,7 @@ function factsOf(person: AuditedPerson): Facts[] {
   ];
 }
 
-export function aboutPerson(action: AuditAction, { id, displayName }: AuditedPerson): AuditRecord {
+export function aboutPerson(action: AuditAction, { id, displayName }: PersonRef): AuditRecord {
   return { action, targetId: id, targetName: displayName };
 }
 

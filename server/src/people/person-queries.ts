@@ -3,6 +3,7 @@ import {
   type PeopleFilter,
   type PeopleQuery,
   type Person,
+  type PersonRef,
   type Role,
   type RoleCounts,
   roles,
@@ -14,7 +15,8 @@ import { type RawBuilder, sql } from 'kysely';
 import { invitationExpiry, signInState } from '../auth/credential-queries';
 import { jsonb } from '../db/json';
 import type { OrgScope } from '../db/scope';
-import { holdsRole, matchesFilter } from './filter-queries';
+import { address } from '../mail/queries';
+import { holdsRole, inSignInState, matchesFilter } from './filter-queries';
 import { namePage, type NameSorted, toNamePage } from './name-queries';
 
 /** What an administrator may change about a person. */
@@ -60,6 +62,25 @@ export async function countByRole(scope: OrgScope, filter: PeopleFilter): Promis
   const { rows } = await sql<RoleCounts>`
     select ${sql.join(counts)} from users u where ${matchesFilter(scope, filter)}`.execute(scope.db);
   return rows[0]!;
+}
+
+function awaitsMail(scope: OrgScope, filter: PeopleFilter): RawBuilder<boolean> {
+  return sql`${matchesFilter(scope, filter)} and u.active and ${address} is not null
+    and (${inSignInState(scope, 'none')} or ${inSignInState(scope, 'expired')})`;
+}
+
+/** Matching people with an e-mail address, and with neither a password nor a link that works. */
+export async function selectUninvited(scope: OrgScope, filter: PeopleFilter, limit: number): Promise<PersonRef[]> {
+  const { rows } = await sql<PersonRef>`
+    select u.id, u.display_name as "displayName" from users u
+    where ${awaitsMail(scope, filter)} limit ${limit}`.execute(scope.db);
+  return rows;
+}
+
+export async function countUninvited(scope: OrgScope, filter: PeopleFilter): Promise<number> {
+  const { rows } = await sql<{ people: number }>`
+    select count(*) as people from users u where ${awaitsMail(scope, filter)}`.execute(scope.db);
+  return rows[0]?.people ?? 0;
 }
 
 /** Up to two active holders of the role: enough to tell none, one and several apart. */

@@ -18,9 +18,9 @@ import { v7 as uuid } from 'uuid';
 import { recordAudit } from '../audit/record-audit';
 import { type Invitation, issueInvitation } from '../auth/access-service';
 import type { OrgScope, Scope } from '../db/scope';
+import { moveFormsToNewManagers } from '../forms/upkeep-service';
 import type { InvitationKind } from '../mail/queries';
 import { mailInvitations } from '../mail/service';
-import { moveFormsToNewManagers } from '../forms/upkeep-service';
 import { auditOfChange } from './person-audit';
 import { checkPerson } from './person-checks';
 import { countByRole, type PersonRecord, savePeople, searchPeople, selectPeople } from './person-queries';
@@ -45,13 +45,14 @@ export async function readPerson(scope: OrgScope, userId: string): Promise<Perso
   return person;
 }
 
-export async function withInvitation(
+/** E-mails the link if it can, and otherwise hands it to the caller to pass on. */
+export async function deliverInvitation(
   scope: OrgScope,
   invitation: Invitation,
   kind: InvitationKind = 'invitation',
 ): Promise<InvitedPerson> {
-  const [unmailed] = await mailInvitations(scope, [invitation], kind);
-  return { ...(await readPerson(scope, invitation.userId)), invitationUrl: unmailed?.url };
+  const [unsent] = await mailInvitations(scope, [invitation], kind);
+  return { ...(await readPerson(scope, invitation.userId)), invitationUrl: unsent?.url };
 }
 
 /** The change that `edit` makes to the person, or nothing if it makes none. Undefined leaves a field as it is. */
@@ -77,7 +78,7 @@ export async function createPerson(scope: Scope, input: NewPerson): Promise<Invi
   const after = { id: uuid(), displayName, login, email, managerId, unitId, roles: storedRoles(roles), active: true };
   await checkPerson(scope, null, after);
   await applyChanges(scope, [{ before: null, after }]);
-  return withInvitation(scope, await issueInvitation(scope, after.id));
+  return deliverInvitation(scope, await issueInvitation(scope, after.id));
 }
 
 export async function updatePerson(scope: Scope, userId: string, input: PersonEdit): Promise<Person> {

@@ -2,7 +2,7 @@ import { peopleEndpoints as people } from '@hr-approval/core';
 
 import type { Api } from '../http/api';
 import { chartLevel, teamAbsences, teamLevel } from './chart-service';
-import { invitePerson, resetPersonSignIn, withdrawInvitation } from './invitation-service';
+import { countMailable, inviteByMail, invitePerson, resetPersonSignIn, withdrawInvitation } from './invitation-service';
 import { movePeople, previewMove } from './move-service';
 import { offboardPerson, planOffboarding } from './offboarding-service';
 import { countPeople, createPerson, listPeople, readPerson, updatePerson } from './person-service';
@@ -18,6 +18,8 @@ export function peopleRoutes(api: Api): void {
   api.route(people.offboardingPlan, (scope, { params }) => planOffboarding(scope, params.id));
   api.route(people.offboard, (scope, { params, body }) => offboardPerson(scope, params.id, body));
   api.route(people.invite, (scope, { params }) => invitePerson(scope, params.id));
+  api.route(people.mailable, (scope, { query }) => countMailable(scope, query));
+  api.route(people.inviteByMail, (scope, { query }) => inviteByMail(scope, query));
   api.route(people.revokeInvitation, (scope, { params }) => withdrawInvitation(scope, params.id));
   api.route(people.resetSignIn, (scope, { params }) => resetPersonSignIn(scope, params.id));
   api.route(people.chart, (scope, { query }) => chartLevel(scope, query));
