@@ -4,6 +4,7 @@ import { peopleEndpoints as api, profileEndpoints, unitEndpoints } from '@hr-app
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { startTestServer } from './support';
+import { startMailbox } from './support/mailbox';
 import { acting } from './support/people';
 
 let server;
@@ -214,11 +215,12 @@ describe('invitations and resets', () => {
   });
 
   it('shows an invitation as expired after a week', async ({ onTestFinished }) => {
-    const { admin, read } = await setUp();
+    const { admin, read, names } = await setUp();
     const { id } = await add(admin);
     onTestFinished(() => server.setClock('2027-02-01T09:00:00Z'));
     server.setClock('2027-02-09T09:00:00Z');
     expect((await read(id)).signIn).toBe('expired');
+    expect([await names({ signIn: 'expired' }), await names({ signIn: 'ready' })]).toEqual([['New'], ['Admin']]);
   });
 
   it.each([[{ email: 'right@example.com' }], [{ active: false }]])('voids the link after %j', async (change) => {
@@ -226,6 +228,34 @@ describe('invitations and resets', () => {
     const { id } = await add(admin, { email: 'wrong@example.com' });
     expect((await edit(id, { displayName: 'Renamed', login: '7' })).signIn).toBe('invited');
     expect((await edit(id, change)).signIn).toBe('none');
+  });
+
+  it('e-mails everyone who has an address and no way in, once', async ({ onTestFinished }) => {
+    const mailbox = await startMailbox();
+    const mailing = await startTestServer({ settings: mailbox.settings });
+    onTestFinished(() => mailing.close().then(mailbox.close));
+    const people = {
+      byEmail: { email: 'a@example.com' },
+      byLogin: { login: 'b@example.com' },
+      noAddress: {},
+      gone: { email: 'gone@example.com', active: false },
+      admin: { email: 'admin@example.com', roles: ['admin'] },
+    };
+    const [company, unmailed] = [await mailing.company({ people }), await server.company({ people })];
+    for (const { transact, people } of [company, unmailed]) {
+      await transact(({ db }) => db.deleteFrom('credentials').where('user_id', '<>', people.admin.id).execute());
+    }
+    const { admin } = company.people;
+
+    expect(await unmailed.people.admin.call(api.inviteByMail)).toEqual({ people: 0 });
+    expect(await admin.call(api.mailable, { query: { q: 'byEmail' } })).toEqual({ people: 1 });
+    expect([await admin.call(api.inviteByMail), await admin.call(api.inviteByMail)]).toEqual([
+      { people: 2 },
+      { people: 0 },
+    ]);
+    const recipients = () => mailbox.received.flatMap(({ to }) => to).sort();
+    await expect.poll(recipients, { timeout: 20_000 }).toEqual(['a@example.com', 'b@example.com']);
+    expect(await acting(company).names({ signIn: 'none' })).toEqual(['Gone', 'NoAddress']);
   });
 
   it('lets only a reset replace a password, which signs the person out and tells them', async () => {

@@ -47,10 +47,13 @@ export async function selectAbsences(
 ): Promise<TeamAbsence[]> {
   const { rows } = await sql<TeamAbsence>`
     select u.id as "userId", u.display_name as "displayName", f.start_date as "startDate", f.end_date as "endDate"
-    from forms f join users u on u.id = f.requester_id and u.active
-    where f.team_id in ${leadersUnder([caller.id])} and f.status = 'approved'
-      and f.end_date >= ${today}::date and f.start_date <= ${until}::date
-      ${after ? sql`and (f.start_date, f.requester_id) > (${after[0]}::date, ${after[1]}::uuid)` : sql``}
+    from (
+      select f.requester_id, f.start_date, f.end_date from forms f
+      where f.team_id in ${leadersUnder([caller.id])} and f.status = 'approved'
+        and f.end_date >= ${today}::date and f.start_date <= ${until}::date
+        ${after ? sql`and (f.start_date, f.requester_id) > (${after[0]}::date, ${after[1]}::uuid)` : sql``}
+      order by f.start_date, f.requester_id
+    ) f, lateral (select id, display_name from users where id = f.requester_id and active limit 1) u
     order by f.start_date, f.requester_id limit ${limit + 1}`.execute(db);
   return rows;
 }

@@ -48,12 +48,17 @@ export async function selectDirectReports(scope: OrgScope, managerId: string): P
 }
 
 export async function searchPeople(scope: OrgScope, query: PeopleQuery): Promise<Page<Person>> {
+  // Walking the name index until a page is full is slow when few match. `offset 0` makes it filter first, then sort.
+  const fewMayMatch = query.q || query.filter || query.signIn || query.unitId || query.role;
   const { rows } = await sql<NameSorted<Person>>`
     select ${personColumns(scope)}, u.sort_key as "sortKey"
     from (
-      select * from users u
-      where ${matchesFilter(scope, query)} and ${query.role ? holdsRole(query.role) : sql`true`} ${namePage(query)}
-    ) u order by u.sort_key, u.id`.execute(scope.db);
+      select u.id from (
+        select u.id, u.sort_key from users u
+        where ${matchesFilter(scope, query)} and ${query.role ? holdsRole(query.role) : sql`true`}
+        ${fewMayMatch ? sql`offset 0` : sql``}
+      ) u where true ${namePage(query)}
+    ) page join users u on u.id = page.id order by u.sort_key, u.id`.execute(scope.db);
   return toNamePage(rows, query);
 }
 

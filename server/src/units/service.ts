@@ -54,7 +54,7 @@ export async function unitLevel(scope: Scope, query: UnitLevelQuery): Promise<Un
     scope,
     page.items.map(({ id }) => id),
   );
-  const items = page.items.map((unit) => ({ ...unit, ...figures.find(({ id }) => id === unit.id)! }));
+  const items = page.items.map((unit) => ({ ...unit, ...figures.get(unit.id)! }));
   return { ...page, items, trail, members };
 }
 

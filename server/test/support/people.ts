@@ -1,11 +1,11 @@
-import { formEndpoints, peopleEndpoints, type PersonEdit } from '@hr-approval/core';
+import { peopleEndpoints, type PersonEdit } from '@hr-approval/core';
 
-import type { Client } from './client';
 import type { Company, Person } from './company';
+import { approverNames, askLeave, readForm } from './forms';
 
 /** Shorthands for what an administrator and their people do, by people's keys. */
 export function acting(company: Company, as = 'admin') {
-  const admin: Client = company.people[as]!;
+  const admin = company.people[as]!;
   const id = (key: string) => company.people[key]?.id ?? key;
   const read = (key: string) => admin.call(peopleEndpoints.get, { params: { id: id(key) } });
   let day = 0;
@@ -24,14 +24,9 @@ export function acting(company: Company, as = 'admin') {
       return (await admin.call(peopleEndpoints.list, { query })).items.map(({ displayName }) => displayName);
     },
     /** By default one working day, another each time. */
-    askForLeave(person: Person, startDate = `2027-03-0${++day}`, endDate = startDate) {
-      const data = { leaveType: 'unpaid' as const, startDate, endDate, halfDay: false, reason: '' };
-      return person.call(formEndpoints.create, { body: { formTypeId: company.formTypeIds.leave, data, submit: true } });
-    },
-    async waitingOn(formId: string) {
-      const form = await admin.call(formEndpoints.get, { params: { id: formId } });
-      return form.currentApprovers.map(({ displayName }) => displayName);
-    },
+    askForLeave: (person: Person, startDate = `2027-03-0${++day}`, endDate = startDate) =>
+      askLeave(company, person, startDate, endDate, { leaveType: 'unpaid' }),
+    waitingOn: async (id: string) => approverNames(await readForm(admin, { id })),
     audit: () =>
       company.transact(({ db }) =>
         db
