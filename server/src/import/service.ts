@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { type ImportReport, searchKey, yearOf } from '@hr-approval/core';
 
 import { type AuditRecord, recordAudit } from '../audit/record-audit';
@@ -66,7 +68,11 @@ async function writeBatch(scope: Scope, plan: ImportPlan, batch: Entry[], year: 
 }
 
 async function inBatches<T>(items: T[], write: (batch: T[]) => Promise<void>): Promise<void> {
-  for (let start = 0; start < items.length; start += batchSize) await write(items.slice(start, start + batchSize));
+  for (let start = 0; start < items.length; start += batchSize) {
+    await write(items.slice(start, start + batchSize));
+    // The embedded database answers without ever yielding to timers or sockets.
+    await setImmediate();
+  }
 }
 
 async function apply(scope: Scope, plan: ImportPlan, changed: Entry[], year: number, reason: string): Promise<void> {
