@@ -228,3 +228,15 @@ describe('refresh tokens', () => {
     expect([await whoIs(tokens), (await refresh(tokens)).status]).toEqual([undefined, 400]);
   });
 });
+
+it('gives an account the language of its sign-in, until its owner chooses one', async () => {
+  const { code, people, transact } = await server.company({ people: { ada: { locale: 'tr' } } });
+  await transact(({ db }) => db.updateTable('users').set({ locale_chosen: false }).execute());
+  const localeAfterSigningIn = async (ui_locales) => {
+    await (await beginSignIn(server.fetch, code, { ui_locales })).submit(ada);
+    return (await people.ada.call(profileEndpoints.me)).locale;
+  };
+  expect(await localeAfterSigningIn('en')).toBe('en');
+  await people.ada.call(profileEndpoints.setLocale, { body: { locale: 'tr' } });
+  expect(await localeAfterSigningIn('en')).toBe('tr');
+});

@@ -1,6 +1,7 @@
-import { searchKey, type Role } from '@hr-approval/core';
+import { type Language, searchKey, type Role } from '@hr-approval/core';
 
 import type { Database } from '../db/database';
+import { suggestLocale } from '../profile/queries';
 import { selectAccount, type Account } from './credential-queries';
 import { passwordMatches } from './passwords';
 import { throttled, type Throttled } from './throttle';
@@ -33,4 +34,13 @@ export async function checkPassword(
     passwordMatches(password, account?.passwordHash),
   );
   return outcome === true ? account : outcome || undefined;
+}
+
+export function noteSignInLanguage(
+  database: Database,
+  orgId: string,
+  userId: string,
+  language: Language,
+): Promise<void> {
+  return database.inOrganisation({ orgId, mode: 'write' }, (scope) => suggestLocale(scope, userId, language));
 }

@@ -45,6 +45,7 @@ interface Users extends Identified {
   manager_id: string | null;
   roles: Generated<Role[]>;
   locale: Generated<Language>;
+  locale_chosen: Generated<boolean>;
   active: Generated<boolean>;
   team_size: Generated<number>;
   version: Generated<number>;

@@ -25,7 +25,12 @@ export async function loadProfile({ db, caller }: Scope): Promise<Me> {
 }
 
 export async function saveLocale({ db, caller }: Scope, locale: Language): Promise<void> {
-  await db.updateTable('users').set({ locale }).where('id', '=', caller.id).execute();
+  await db.updateTable('users').set({ locale, locale_chosen: true }).where('id', '=', caller.id).execute();
+}
+
+/** Until a person chooses a language, their account follows the one that they sign in with. */
+export async function suggestLocale({ db }: OrgScope, userId: string, locale: Language): Promise<void> {
+  await db.updateTable('users').set({ locale }).where('id', '=', userId).where('locale_chosen', '=', false).execute();
 }
 
 export async function loadCalendar({ db, org }: OrgScope): Promise<NamedCalendar> {

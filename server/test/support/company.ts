@@ -181,6 +181,7 @@ async function insertPeople(
       manager_id: manager ? people[manager]!.id : null,
       roles: [...new Set<Role>(['employee', ...roles])],
       locale,
+      locale_chosen: true,
       active,
     };
   });

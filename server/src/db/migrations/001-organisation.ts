@@ -52,6 +52,7 @@ export const organisation = `
     manager_id uuid,
     roles text[] not null default '{employee}',
     locale text not null default 'tr',
+    locale_chosen boolean not null default false,
     active boolean not null default true,
     -- Active people anywhere under this person. Whatever writes manager_id or active calls recountTeams.
     team_size int not null default 0,
