@@ -36,3 +36,17 @@ export async function setOffline(page: Page, offline: boolean) {
   await page.context().setOffline(offline);
   await expect(page.getByTestId('offline-banner')).toBeVisible({ visible: offline });
 }
+
+export function button(within: Pick<Page, 'getByRole'>, name: string | RegExp) {
+  return within.getByRole('button', { name, exact: true });
+}
+
+/** The sheet with this title, or the one on top. */
+export function sheet(page: Page, name?: string) {
+  return page.getByRole('dialog', { name }).last();
+}
+
+/** Everything that the app has written to the phone's ordinary storage. */
+export function storedText(page: Page) {
+  return page.evaluate(() => JSON.stringify({ ...localStorage }));
+}

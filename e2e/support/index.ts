@@ -3,3 +3,5 @@ export { expect } from '@playwright/test';
 export * from './accessibility';
 export * from './app';
 export * from './fixtures';
+export * from './leave';
+export * from './approvals';

@@ -20,6 +20,7 @@ export interface PagedItems<Item> {
   refresh(): Promise<void>;
 }
 
+const usualPage = 50;
 const largestPage = 200;
 
 const pagesOf = ({ data, more = [] }: CacheEntry = {}): Page<unknown>[] =>
@@ -50,7 +51,7 @@ export function usePagedList<E extends Endpoint>(
     const missing = depth.current.key === key ? depth.current.rows - countItems(pages) : 0;
     const cursor = pages.at(-1)?.nextCursor;
     if (!cursor || missing <= 0) return { data: pages[0], more: pages.slice(1) };
-    return extend([...pages, await readPage({ cursor, limit: Math.min(largestPage, Math.max(missing, 50)) })]);
+    return extend([...pages, await readPage({ cursor, limit: Math.min(largestPage, missing) })]);
   };
   const reload: CacheLoader = async () => extend([await readPage({})]);
 
@@ -66,7 +67,7 @@ export function usePagedList<E extends Endpoint>(
     hasMore,
     loadMore() {
       if (key === null || !hasMore) return;
-      depth.current = { key, rows: countItems(pages) + 1 };
+      depth.current = { key, rows: countItems(pages) + usualPage };
       void loadEntry(key, (current) => extend(pagesOf(current)), 'extends');
     },
     async refresh() {

@@ -14,7 +14,7 @@ export const audit: Wording<typeof en.audit> = {
     'admin.recovered': '{{target}} için giriş bilgileri sunucu sorumlusu tarafından sıfırlandı',
     'people.imported': '{{actor}}, {{target}} dosyasından personel aktardı',
     'payroll.exported': '{{actor}}, {{target}} dönemi için bordro dosyasını aldı',
-    'user.created': '{{actor}}, {{target}} adlı çalışanı ekleyip davet etti',
+    'user.created': '{{actor}}, {{target}} adlı çalışanı ekledi',
     'user.updated': '{{actor}}, {{target}} adlı çalışanın bilgilerini değiştirdi',
     'user.deactivated': '{{actor}}, {{target}} adlı çalışanı pasife aldı',
     'user.reactivated': '{{actor}}, {{target}} adlı çalışanı yeniden aktif etti',
