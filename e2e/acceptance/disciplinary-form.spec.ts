@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, openTab, shown, smallTeam, test } from '../support';
+import { button, decideInApp, expect, expectAccessible, openTab, shown, smallTeam, test } from '../support';
 
 const description = 'Left the forklift running unattended in the loading bay.';
 const hrComment = 'Second warning this quarter';
@@ -28,9 +28,7 @@ test('check 9: disciplinary form', async ({ newCompany, signIn }) => {
   await expect(manager).toHaveURL(/\/form\/[\da-f-]{36}$/);
 
   const hr = await signIn(people.selin, { path: new URL(manager.url()).pathname.replace('/app', '') });
-  await button(hr, 'Approve').click();
-  await hr.getByRole('dialog').getByRole('textbox').fill(hrComment);
-  await hr.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+  await decideInApp(hr, 'Approve', hrComment);
   await expect(shown(manager, hrComment)).toBeVisible();
 
   const subject = await signIn(people.deniz);

@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      :is(input, textarea, select):focus-visible {
+        outline: 2px solid #e25b21;
+        outline-offset: -1px;
+      }
     </style>
   </head>
   <body>

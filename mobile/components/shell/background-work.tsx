@@ -3,17 +3,26 @@ import { useEffect } from 'react';
 
 import { hideToast, showToast } from '@/components/ui';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
+import { useOnline } from '@/hooks/use-online';
 import { usePush } from '@/hooks/use-push';
 import { useResource } from '@/hooks/use-resource';
+import { preloadScreens } from '@/lib/preload-screens';
 import { pushChannel } from '@/lib/push-channel';
 import { usePreferencesStore } from '@/stores/preferences-store';
 
 /** What runs for as long as someone is signed in, whichever screen they are on. */
 export function BackgroundWork(): null {
-  const language = useResource(profileEndpoints.me, {}).data?.locale;
+  const me = useResource(profileEndpoints.me, {}).data;
+  const language = me?.locale;
+  const isAdmin = me?.roles.includes('admin') ?? false;
+  const online = useOnline();
 
   useLiveUpdates();
   usePush();
+
+  useEffect(() => {
+    if (online) preloadScreens(isAdmin);
+  }, [online, isAdmin]);
 
   useEffect(() => {
     if (language) usePreferencesStore.setState({ language });

@@ -113,8 +113,8 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   marker: { position: 'absolute', top: 0, width: 28, height: 3, borderRadius: radii.pill },
-  badge: { position: 'absolute', top: -3, left: 38, fontSize: 11, fontWeight: '700' },
+  badge: { position: 'absolute', top: -2, left: 53, fontSize: 11, fontWeight: '700' },
   // Wider than the icon, to leave room for "99+".
-  icon: { width: 72, marginHorizontal: -24, alignItems: 'center' },
+  icon: { width: 84, marginHorizontal: -30, alignItems: 'center' },
   narrowLabel: { fontSize: 11 },
 });

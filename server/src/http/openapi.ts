@@ -57,7 +57,7 @@ export function describeApi(endpoints: Endpoint[], publicUrl: string): Record<st
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Hr Payroll Approval', version: '1' },
+    info: { title: 'HR Approval', version: '1' },
     servers: [{ url: publicUrl }],
     paths,
     components: {

@@ -7,7 +7,7 @@ import { html, Markup } from './html';
 import { styles } from './styles';
 import { wording } from './wording';
 
-const productName = 'Hr Payroll Approval';
+const productName = 'HR Approval';
 export const appScheme = new URL(oidcClients.native.redirectUri).protocol;
 
 // The pages work without it. It reveals a password, and drops the second half of a double tap.
