@@ -1,13 +1,6 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-// Without one on PATH, Playwright uses its own.
-const chromium = (process.env.PATH ?? '')
-  .split(delimiter)
-  .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)))
-  .find((path) => existsSync(path));
+import { chromiumOnPath } from '../scripts/chromium.mjs';
 
 export default defineConfig({
   fullyParallel: true,
@@ -22,6 +15,7 @@ export default defineConfig({
     ignoreHTTPSErrors: true,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromium },
+    // Without one on PATH, Playwright uses its own.
+    launchOptions: { executablePath: chromiumOnPath() },
   },
 });

@@ -45,6 +45,7 @@ export function timeline(page: Page) {
 /** From the form's action bar, through its sheet. */
 export async function decideInApp(page: Page, action: string, comment?: string) {
   await button(page, action).click();
+  if (comment && action === 'Approve') await button(sheet(page), 'Add a comment').click();
   if (comment) await sheet(page).getByRole('textbox').fill(comment);
   await button(sheet(page), action).click();
 }

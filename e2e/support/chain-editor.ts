@@ -8,7 +8,9 @@ export const sentence = (page: Page) => page.getByTestId('chain-sentence');
 export async function pickIn(page: Page, field: string, name: string) {
   await button(page, new RegExp(`^${field}:`)).click();
   await sheet(page, field).getByRole('searchbox').fill(name);
-  await button(sheet(page, field), new RegExp(`^[^,]*${name}`)).first().click();
+  await button(sheet(page, field), new RegExp(`^[^,]*${name}`))
+    .first()
+    .click();
 }
 
 export async function addPersonStep(page: Page, name: string) {

@@ -30,7 +30,8 @@ const settingsSchema = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
       .optional(),
-    DATABASE_POOL_SIZE: wholeNumber(1, 1000).default(10),
+    DATABASE_POOL_SIZE: wholeNumber(1, 1000).optional(),
+    WORKERS: wholeNumber(1, 64).default(1),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
     BEHIND_PROXY: onOrOff,
@@ -61,6 +62,9 @@ const settingsSchema = z
     if (settings.BEHIND_PROXY && !settings.PUBLIC_URL) refuse('PUBLIC_URL', 'must be set when BEHIND_PROXY is on');
     if (settings.BEHIND_PROXY && settings.TLS_CERT) refuse('TLS_CERT', 'has no use when BEHIND_PROXY is on');
     if (settings.SMTP_URL && !settings.MAIL_FROM) refuse('MAIL_FROM', 'must be set together with SMTP_URL');
+    if (settings.WORKERS > 1 && !settings.DATABASE_URL) {
+      refuse('WORKERS', 'above 1 needs DATABASE_URL, because the embedded database serves one process');
+    }
     const neededForS3 = ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
     if (settings.S3_ENDPOINT || neededForS3.some((name) => settings[name])) {
       for (const name of neededForS3) if (!settings[name]) refuse(name, 'must be set to keep files in S3');

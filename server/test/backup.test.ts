@@ -13,6 +13,7 @@ import { backUp, type Stores } from '../src/backup/backup-service';
 import { checkBackup, restore } from '../src/backup/restore-service';
 import { migrations } from '../src/db/migrations';
 import { openDatabase } from '../src/db/open-database';
+import { seedDemo } from '../src/demo/seed';
 import { createLogger } from '../src/logger';
 import { readSettings } from '../src/settings';
 import { openFileStore } from '../src/storage/file-store';
@@ -125,6 +126,21 @@ afterAll(async () => {
 });
 
 describe('restoring', () => {
+  test('moves the demo from the embedded database to the one under test, with everything equal', async () => {
+    const settings = readSettings({ DATA_DIR: newPath() });
+    const database = await openDatabase(
+      { dataDir: settings.DATA_DIR },
+      { logger: createLogger('silent'), publicUrl: '' },
+    );
+    onTestFinished(() => database.close());
+    const demo = { database, settings, files: await openFileStore(settings) };
+    await seedDemo(demo);
+    const [path, target] = [newPath(), await emptyTarget()];
+    await backUp(demo, path);
+    await restoreInto(target, path);
+    expect(await contentsOf(target)).toEqual(await contentsOf(demo));
+  });
+
   test('gives back every row, file and key, also where a server has left keys of its own', async () => {
     const target = await emptyTarget();
     await sql`insert into server_keys values ('json null', '1')`.execute(target.database.unscoped);

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/components/calendar/settings-screen';
+export { WorkWeekScreen as default } from '@/components/calendar/settings-screen';

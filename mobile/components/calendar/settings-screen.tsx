@@ -29,7 +29,7 @@ const weekdays = [1, 2, 3, 4, 5, 6, 7];
 
 type Edits = Omit<WorkSettings, 'reminderDays'> & { reminderDays: number | undefined };
 
-export function SettingsScreen(): ReactElement {
+export function WorkWeekScreen(): ReactElement {
   const { t } = useTranslation();
   const settings = useResource(calendarEndpoints.settings, {});
   if (settings.data) return <SettingsForm saved={settings.data} />;

@@ -12,7 +12,9 @@ import { migrate } from './migrate';
 export type DatabaseLocation = { url: string; poolSize?: number } | { dataDir: string } | 'memory';
 
 export function databaseLocation(settings: Settings): DatabaseLocation {
-  const { DATABASE_URL: url, DATABASE_POOL_SIZE: poolSize, DATA_DIR: dataDir } = settings;
+  const { DATABASE_URL: url, DATA_DIR: dataDir, WORKERS } = settings;
+  // About 40 for each machine, so that two of them fit in PostgreSQL's default of 100 connections.
+  const poolSize = settings.DATABASE_POOL_SIZE ?? Math.max(2, Math.min(10, Math.floor(40 / WORKERS)));
   return url ? { url, poolSize } : { dataDir };
 }
 

@@ -8,16 +8,19 @@ import { trustingFetch } from './server';
 
 const main = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 
-/** Starts the real command with only these settings. */
-export function startCommand(args: string[], settings: Record<string, string | undefined>) {
+/** Starts the real command, from its source or an installed `executable`, with only these settings. */
+export function startCommand(args: string[], settings: Record<string, string | undefined>, executable?: string) {
   const { PATH, TMPDIR } = process.env;
-  const child = spawn(process.execPath, ['--import', 'tsx', main, ...args], { env: { PATH, TMPDIR, ...settings } });
+  const child = spawn(executable ?? process.execPath, executable ? args : ['--import', 'tsx', main, ...args], {
+    env: { PATH, TMPDIR, ...settings },
+  });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (chunk) => (output.stdout += chunk));
   child.stderr.on('data', (chunk) => (output.stderr += chunk));
   const finished = once(child, 'close').then(([status]) => ({ status, ...output }));
 
   return {
+    output,
     finished,
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
