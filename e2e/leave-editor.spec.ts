@@ -133,7 +133,8 @@ test('unsaved text is not left without a question, and a draft can be deleted', 
   await expectAccessible(page);
   await button(page, 'Keep editing').click();
   await expect(page.getByLabel('Reason')).toHaveValue('Wedding in Izmir');
-  await page.evaluate(() => history.back());
+  // The app cancels the browser's step back, so there is no navigation to wait for.
+  void page.goBack().catch(() => undefined);
   await button(page, 'Discard').click();
 
   await page.getByTestId('my-form').click();

@@ -1,7 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+
+import { guardBrowserExits } from '@/lib/browser-exits';
 
 export interface LeaveGuard {
   /** Show `<DiscardSheet guard={guard} />`, which asks while this is true. */
@@ -15,6 +16,7 @@ export interface LeaveGuard {
 /** Asks before a screen with unsaved changes is left. */
 export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const released = useRef(false);
   const [resume, setResume] = useState<(() => void) | null>(null);
 
@@ -26,11 +28,8 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
 
   useEffect(() => {
     if (unsaved) released.current = false;
-    if (!unsaved || Platform.OS !== 'web') return;
-    const warn = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [unsaved]);
+    return unsaved ? guardBrowserExits(focused ? navigation.goBack : null) : undefined;
+  }, [unsaved, focused, navigation]);
 
   return {
     asking: resume !== null,

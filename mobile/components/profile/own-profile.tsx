@@ -1,4 +1,5 @@
 import { formEndpoints, profileEndpoints, type Language } from '@hr-approval/core';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -51,6 +52,15 @@ export function OwnProfile(): ReactElement {
         <RuledRow label={t('profile.unit')} value={me.unit?.name ?? t('common.none')} />
         <RuledRow label={t('profile.manager')} value={me.manager?.displayName ?? t('common.none')} />
         <RuledRow label={t('profile.login')} value={me.login} />
+      </Card>
+      <Card flush>
+        {me.hasReports && <RuledRow icon="groups" label={t('profile.team')} onPress={() => router.push('/team')} />}
+        <RuledRow
+          icon="swap-horiz"
+          label={t('profile.standIns')}
+          hint={t('profile.standInsHint')}
+          onPress={() => router.push('/stand-ins')}
+        />
       </Card>
       <Section title={t('signIn.language')}>
         <LanguagePills onChange={changeLanguage} />
