@@ -104,11 +104,11 @@ function PersonEditor({ person, onRefresh }: { person: Person; onRefresh(): Prom
   );
 
   return (
-    <InnerScreen title={t('people.personTitle')} footer={footer} onRefresh={onRefresh}>
+    <InnerScreen title={person.displayName} footer={footer} onRefresh={onRefresh}>
       <Row gap="md">
         <Avatar name={person.displayName} size={56} tone={person.active ? 'brand' : 'neutral'} />
         <Column gap="xs" style={styles.fill}>
-          <Text variant="headline">{person.displayName}</Text>
+          <Text color="secondary">{[person.unitName, person.login].filter(Boolean).join(' · ')}</Text>
           <PersonTags person={person} />
         </Column>
       </Row>
