@@ -2,7 +2,7 @@ import { peopleEndpoints } from '@hr-approval/core';
 import type { Page } from '@playwright/test';
 
 import { approveBy, askLeave, inboxOf } from '../server/test/support';
-import { completeSignIn, expect, expectAccessible, openTab, shown, test } from './support';
+import { completeSignIn, expect, expectAccessible, shown, test } from './support';
 
 const people = {
   admin: { name: 'Aslı Demir', roles: ['admin' as const], manager: 'ceo' },
@@ -259,9 +259,7 @@ test('a manager sees their own subtree and who is away', async ({ newCompany, si
   const company = await newCompany({ people });
   const { lead, dev, intern, hr } = company.people;
   await approveBy(await ask(company, intern), dev, hr);
-  const page = await signIn(lead);
-  await openTab(page, 'Profile');
-  await card(page, 'My team').click();
+  const page = await signIn(lead, { path: '/team' });
   await expect(shown(page, '3 people in all')).toBeVisible();
   await card(page, 'Deniz Su').click();
   await expect(shown(page, /^Away until 3 Mar/)).toBeVisible();

@@ -141,6 +141,17 @@ describe('units', () => {
     await refused(level(randomUUID()), 'not_found');
   });
 
+  it('keeps head counts true as people join, move and leave', async () => {
+    const { admin, units, edit } = await setUp();
+    await admin.call(api.create, { body: { displayName: 'New', login: 'new', unitId: units.Archive } });
+    await edit('gone', { active: true });
+    await edit('dev', { unitId: units.Office });
+    await edit('intern', { active: false });
+    await edit('ceo', { unitId: null });
+    const { items } = await admin.call(unitEndpoints.level);
+    expect(items.map(({ name, headCount }) => `${name} ${headCount}`)).toEqual(['Archive 2', 'Office 2', 'Works 1']);
+  });
+
   it('creates, renames, moves and deletes, with an audit entry for each', async () => {
     const { admin, units, audit } = await setUp();
     const { id, version } = await admin.call(unitEndpoints.create, {

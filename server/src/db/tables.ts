@@ -30,6 +30,7 @@ interface Units extends Identified {
   name_key: string;
   sort_key: string;
   parent_unit_id: string | null;
+  members: Generated<number>;
   version: Generated<number>;
 }
 

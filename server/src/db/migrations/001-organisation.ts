@@ -31,6 +31,8 @@ export const organisation = `
     name_key text collate "C" not null,
     sort_key text collate "C" not null,
     parent_unit_id uuid,
+    -- Active people in the unit itself, kept by a trigger.
+    members int not null default 0,
     version int not null default 1,
     primary key (org_id, id),
     foreign key (org_id, parent_unit_id) references units deferrable
@@ -70,6 +72,26 @@ export const organisation = `
   create index users_of_unit on users (org_id, unit_id, sort_key, id) include (active);
   create index users_with_duties on users (org_id) where active and roles && '{hr,admin}';
   ${tenantTable('users')}
+
+  create function recount_members() returns trigger language plpgsql as $$
+  declare
+    touched uuid[];
+  begin
+    if tg_op = 'INSERT' then
+      touched := array(select distinct unit_id from saved);
+    else
+      touched := array(
+        select distinct unit_id from (select id, unit_id, active from saved union all select id, unit_id, active from replaced) u
+        group by id, unit_id, active having count(*) = 1);
+    end if;
+    update units set members = (select count(*) from users u where u.unit_id = units.id and u.active)
+    where id = any(touched);
+    return null;
+  end $$;
+  create trigger count_joiners after insert on users referencing new table as saved
+    for each statement execute function recount_members();
+  create trigger count_movers after update on users referencing old table as replaced new table as saved
+    for each statement execute function recount_members();
 
   create table form_types (
     org_id uuid not null references organisations,
