@@ -8,9 +8,10 @@ export const sentence = (page: Page) => page.getByTestId('chain-sentence');
 export async function pickIn(page: Page, field: string, name: string) {
   await button(page, new RegExp(`^${field}:`)).click();
   await sheet(page, field).getByRole('searchbox').fill(name);
-  await button(sheet(page, field), new RegExp(`^[^,]*${name}`))
-    .first()
-    .click();
+  // Until the search has answered, other rows may mention the name too.
+  const matches = button(sheet(page, field), name);
+  await expect(matches).toHaveCount(1);
+  await matches.click();
 }
 
 export async function addPersonStep(page: Page, name: string) {
