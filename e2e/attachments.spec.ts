@@ -1,12 +1,11 @@
 import { formEndpoints } from '@hr-approval/core';
 
-import { samplePdf } from '../server/test/support/files';
+import { samplePdf, tryUpload } from '../server/test/support/files';
 import { readForm } from '../server/test/support/forms';
-import { expect, expectAccessible, openTab, setOffline, shown, test } from './support';
+import { button, expect, expectAccessible, openTab, setOffline, shown, test } from './support';
 import { downloadedBy, outsideFile, pickFiles, sickLeaveWithFiles } from './support/files';
 
 const staff = { people: { mert: {}, deniz: { manager: 'mert' } } };
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('a new form takes files, and its approver gets them back intact', async ({ newCompany, signIn }) => {
   const company = await newCompany(staff);
@@ -140,4 +139,20 @@ test('a photo that is stored on its side shows upright, and is gone after sign-o
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(isKept).toBe(false);
+});
+
+test('a file added on another device is shown before it can be submitted', async ({ newCompany, signIn }) => {
+  const company = await newCompany(staff);
+  const { deniz } = company.people;
+  const draft = await sickLeaveWithFiles(company, deniz, ['mine.pdf'], false);
+  const page = await signIn(deniz, { path: `/form/${draft.id}/edit`, live: false });
+  await expect(shown(page, 'mine.pdf')).toBeVisible();
+  await tryUpload(deniz, draft, samplePdf(), 'other.pdf');
+
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'This form changed; reloaded')).toBeVisible();
+  await expect(shown(page, 'other.pdf')).toBeVisible();
+  expect((await readForm(deniz, draft)).status).toBe('draft');
+  await button(page, 'Submit').click();
+  await expect.poll(async () => (await readForm(deniz, draft)).status).toBe('pending');
 });

@@ -61,6 +61,12 @@ const resolver: Resolver<DraftValues> = (values, context, options) =>
     options,
   );
 
+const fileIdsOf = ({ attachments }: FormView): string =>
+  attachments
+    .map(({ id }) => id)
+    .sort()
+    .join();
+
 export function useDraftEditor(start: Draft, formTypes: FormType[], uploadFiles: UploadStep): DraftEditor {
   const fields = useForm<DraftValues>({ defaultValues: start.values, resolver });
   const values = useWatch({ control: fields.control }) as DraftValues;
@@ -98,6 +104,9 @@ export function useDraftEditor(start: Draft, formTypes: FormType[], uploadFiles:
     const formId = upload.form.id;
     // The same text has been submitted already, as when the reply to the last try was lost.
     if (!upload.form.allowedActions.includes('edit')) return { outcome: 'submitted', formId };
+    if (intent === 'submit' && form && fileIdsOf(form) !== fileIdsOf(upload.form)) {
+      throw failureWithCode('version_conflict', 'Its files were changed elsewhere.');
+    }
     const version = await uploadFiles(upload.form);
     if (version === null) return { outcome: 'files-unsent' };
     if (intent === 'save') return { outcome: 'saved', formId };

@@ -1,7 +1,7 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, ToastHost } from '@/components/ui';
@@ -52,6 +52,9 @@ export function AppRoot(): ReactElement | null {
   );
 }
 
+// A browser never fetches a screen's file twice, and after an upgrade of the server the old file is gone.
+const needsReload = (): boolean => Platform.OS === 'web' && navigator.onLine;
+
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -61,7 +64,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         icon="error-outline"
         title={t('common.crash.title')}
         message={`${t('common.crash.message')}\n\n${error.message}`}
-        action={{ label: t('common.retry'), onPress: retry }}
+        action={{ label: t('common.retry'), onPress: () => (needsReload() ? window.location.reload() : retry()) }}
       />
     </View>
   );
