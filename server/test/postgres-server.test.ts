@@ -1,6 +1,6 @@
 import { profileEndpoints, systemEndpoints } from '@hr-approval/core';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { openDatabase } from '../src/db/open-database';
 import { createLogger } from '../src/logger';
@@ -18,15 +18,6 @@ describe.skipIf(!postgresUrl)('on a PostgreSQL server (needs TEST_DATABASE_URL)'
   let server: TestServer;
   beforeAll(async () => void (server = await startTestServer()));
   afterAll(() => server.close());
-
-  async function lockWaiters() {
-    const { rows } = await sql`
-      select from pg_locks where locktype = 'advisory' and not granted
-        and database = (select oid from pg_database where datname = current_database())`.execute(
-      server.database.unscoped,
-    );
-    return rows.length;
-  }
 
   it('migrates once when several processes start together', async () => {
     const { url, drop } = await createTestDatabase();
@@ -57,14 +48,16 @@ describe.skipIf(!postgresUrl)('on a PostgreSQL server (needs TEST_DATABASE_URL)'
     });
     await locked;
     const input = { body: { locale: 'tr' as const } };
-    const write = people.ada.attempt(profileEndpoints.setLocale, input);
-    await expect.poll(lockWaiters, patiently).toBe(1);
+    const arrivals = vi.spyOn(server.database, 'asTokenHolder');
+    // More than the pool has connections.
+    const writes = Array.from({ length: 30 }, () => people.ada.attempt(profileEndpoints.setLocale, input));
+    await expect.poll(() => arrivals.mock.calls.length, patiently).toBe(writes.length);
     expect((await people.ada.attempt(profileEndpoints.me)).status).toBe(200);
     expect((await other.people.admin.attempt(profileEndpoints.setLocale, input)).status).toBe(200);
 
     finish.release();
     await deactivation;
-    expect((await write).status).toBe(401);
+    expect(new Set((await Promise.all(writes)).map(({ status }) => status))).toEqual(new Set([401]));
   });
 
   it('runs writes side by side, and repeats the loser of a deadlock', async () => {

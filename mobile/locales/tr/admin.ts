@@ -7,7 +7,7 @@ export const admin: Wording<typeof en.admin> = {
     message: 'Burada bir değişiklik gerekiyorsa sistem yöneticinize başvurun.',
   },
   setUp: {
-    title: 'Kuruluşunuzu hazırlayın',
+    title: 'Kurumunuzu hazırlayın',
     progress: '{{done}}/{{total}} tamamlandı',
     done: 'Tamamlandı',
     people: 'Çalışanlarınızı ekleyin',

@@ -9,7 +9,7 @@ export const audit: Wording<typeof en.audit> = {
   yes: 'Evet',
   no: 'Hayır',
   actions: {
-    'organisation.created': '{{target}} kuruluşu oluşturuldu',
+    'organisation.created': '{{target}} kurumu oluşturuldu',
     'password.set': '{{target}} şifresini belirledi',
     'admin.recovered': '{{target}} için giriş bilgileri sunucu sorumlusu tarafından sıfırlandı',
     'people.imported': '{{actor}}, {{target}} dosyasından personel aktardı',
@@ -40,7 +40,7 @@ export const audit: Wording<typeof en.audit> = {
     'cover.ended': '{{actor}}, {{target}} için verilen vekâleti sonlandırdı',
   },
   fields: {
-    code: 'Kuruluş kodu',
+    code: 'Kurum kodu',
     name: 'Ad',
     timezone: 'Saat dilimi',
     administrator: 'Sistem yöneticisi',

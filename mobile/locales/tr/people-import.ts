@@ -96,7 +96,7 @@ export const peopleImport: Wording<typeof en.peopleImport> = {
     name_missing: '{{value}} yeni bir kayıt olduğu için adı soyadı gerekli.',
     name_invalid: 'Ad çok uzun: "{{value}}".',
     manager_unknown:
-      'Yönetici "{{value}}" dosyada da kuruluşta da bulunamadı. Sicil numarasını veya e-posta adresini yazın.',
+      'Yönetici "{{value}}" dosyada da kurumda da bulunamadı. Sicil numarasını veya e-posta adresini yazın.',
     manager_inactive: 'Yönetici {{value}} pasif durumda.',
     manager_loop: 'Yöneticisi {{value}} olursa kişi kendi kendine bağlanmış olur.',
     unit_invalid: '"{{value}}" bir birim adı veya yolu olamaz.',

@@ -10,7 +10,7 @@ import { borrow, queryBuilder, type SendQuery } from './connection';
 import { DatabaseUnavailable } from './errors';
 import type { Announcement, Caller, OrgScope, Scope } from './scope';
 import type { Tables } from './tables';
-import { transact, type Mode, type Transaction } from './transaction';
+import { OrganisationBusy, transact, type Mode, type Transaction } from './transaction';
 
 export interface DatabaseOptions {
   logger: Logger;
@@ -162,15 +162,13 @@ export class Database {
 }
 
 async function enterScope({ send }: Transaction, entry: Entry, now: Date): Promise<Entered> {
-  const { rows } = await send<{ entered: Entered | null }>('select enter_scope($1, $2, $3, $4, $5, $6) as entered', [
-    entry.tokenHash,
-    entry.orgId,
-    entry.userId,
-    entry.mode,
-    now.toISOString(),
-    entry.replayId,
-  ]);
-  if (rows[0]?.entered) return rows[0].entered;
+  const { rows } = await send<{ entered: Entered | 'busy' | null }>(
+    'select enter_scope($1, $2, $3, $4, $5, $6) as entered',
+    [entry.tokenHash, entry.orgId, entry.userId, entry.mode, now.toISOString(), entry.replayId],
+  );
+  const entered = rows[0]?.entered;
+  if (entered === 'busy') throw new OrganisationBusy();
+  if (entered) return entered;
   if (entry.tokenHash || entry.userId) throw new Refusal('unauthenticated', 'This sign-in has ended. Sign in again.');
   throw new Refusal('not_found', 'There is no such organisation.');
 }

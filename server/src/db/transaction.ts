@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { Endpoint } from '@hr-approval/core';
 import type pg from 'pg';
 
@@ -14,14 +16,19 @@ export interface Transaction {
 
 const deadlock = '40P01';
 const maxAttempts = 5;
+const longestPauseMs = 250;
 
-/** Runs `work` in one transaction, again from the start if it loses a deadlock. */
+/** A restructure holds the organisation. Waiting for it inside the database would use up the pool's connections. */
+export class OrganisationBusy extends Error {}
+
+/** Runs `work` in one transaction, again from the start if it loses a deadlock or finds its organisation busy. */
 export async function transact<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction) => Promise<T>): Promise<T> {
-  for (let attempt = 1; ; attempt++) {
+  for (let deadlocks = 0, pauseMs = 5; ; pauseMs = Math.min(2 * pauseMs, longestPauseMs)) {
     try {
       return await transactOnce(pool, mode, work);
     } catch (error) {
-      if (sqlState(error) !== deadlock || attempt === maxAttempts) throw error;
+      if (error instanceof OrganisationBusy) await sleep(pauseMs);
+      else if (sqlState(error) !== deadlock || ++deadlocks === maxAttempts) throw error;
     }
   }
 }

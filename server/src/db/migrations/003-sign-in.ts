@@ -72,7 +72,7 @@ export const signIn = `
 
     if mode <> 'read' then
       if mode = 'write' then
-        perform pg_advisory_xact_lock_shared(hashtextextended(org::text, 0));
+        if not pg_try_advisory_xact_lock_shared(hashtextextended(org::text, 0)) then return '"busy"'; end if;
       else
         perform pg_advisory_xact_lock(hashtextextended(org::text, 0));
       end if;
