@@ -82,9 +82,15 @@ async function survives(location, servers, disrupt) {
       acknowledged.push(form.id);
     }
   }
+  // Every kill comes under load, and after an uneven pause, so that it lands at a different point of a write.
+  async function pause(round) {
+    const before = acknowledged.length;
+    await expect.poll(() => acknowledged.length, { timeout: 120_000 }).toBeGreaterThan(before + 2 * writers.length);
+    await sleep((round * 37) % 100);
+  }
   await Promise.all([
     ...writers.map((key) => write(company.people[key])),
-    disrupt().finally(() => (disrupting = false)),
+    disrupt(pause).finally(() => (disrupting = false)),
   ]);
   await servers.stopAll();
 
@@ -109,14 +115,11 @@ async function survives(location, servers, disrupt) {
   }
 }
 
-// Uneven pauses, so that the kills land at different points of a write.
-const pause = (round) => sleep(300 + ((round * 137) % 400));
-
 test('two servers lose and repeat nothing through twenty kills and two crashes of PostgreSQL', async () => {
   const cluster = await startCluster();
   onTestFinished(() => cluster.remove());
   const servers = serverGroup(['a', 'b'].map((name) => ({ DATABASE_URL: cluster.url, DATA_DIR: join(root, name) })));
-  await survives({ url: cluster.url }, servers, async () => {
+  await survives({ url: cluster.url }, servers, async (pause) => {
     for (let round = 1; round <= kills; round++) {
       await pause(round);
       await servers.killAndRestart(round);
@@ -130,7 +133,7 @@ test('two servers lose and repeat nothing through twenty kills and two crashes o
 test('the embedded database loses and repeats nothing through twenty kills', async () => {
   const dataDir = join(root, 'embedded');
   const servers = serverGroup([{ DATA_DIR: dataDir }]);
-  await survives({ dataDir }, servers, async () => {
+  await survives({ dataDir }, servers, async (pause) => {
     for (let round = 1; round <= kills; round++) {
       await pause(round);
       await servers.killAndRestart(round);
