@@ -46,6 +46,7 @@ test('a conditional step is added, tried, simulated for everyone and saved', asy
   await button(page, /Leave request.*Manager → Anyone in HR/).click();
 
   await addPersonStep(page, 'Selin Aksoy');
+  await button(page, 'Add conditions').click();
   await page.getByRole('checkbox', { name: 'Annual leave' }).click();
   await page.getByRole('textbox', { name: 'Only from this many working days' }).fill('5,5');
   await pickIn(page, 'Only in this unit and those under it', 'Plant');
@@ -68,7 +69,8 @@ test('a conditional step is added, tried, simulated for everyone and saved', asy
   await expect(shown(page, /^Step 2 added: Selin Aksoy/)).toBeVisible();
   await expect(shown(page, '1 pending form keeps the chain that it was submitted with.')).toBeVisible();
   await expectAccessible(page);
-  await button(page, /Meet one approver twice.* 1$/).click();
+  // The director's own form goes to HR in her place, and then to HR again.
+  await button(page, /Meet one approver twice.* 2$/).click();
   const twice = sheet(page, 'Meet one approver twice');
   await expect(twice).toContainText(/Murat Kaya\s*Line · For example: Annual leave, 5.5 days/);
   await expectAccessible(page);
@@ -104,6 +106,7 @@ test('a long chain scrolls under a finger, and is dragged by its handles whereve
 
   // A card that has grown pushes the others along.
   await button(page, /^Edit step 4/).click();
+  await button(page, 'Add conditions').click();
   for (const type of ['Annual', 'Sick', 'Unpaid', 'Excuse'])
     await page.getByRole('checkbox', { name: `${type} leave` }).click();
   await pickIn(page, 'Only in this unit and those under it', 'Office');
@@ -139,6 +142,7 @@ test('an unfinished step is shown instead of being saved', async ({ newCompany, 
   const page = await signIn(admin, { path });
   await button(page, 'Add a step').click();
   await page.getByRole('radio', { name: 'Specific person' }).click();
+  await button(page, 'Add conditions').click();
   await page.getByRole('textbox', { name: 'Only from this many working days' }).fill('many');
   await button(page, 'Done').click();
   await button(page, 'Review and save').click();
@@ -221,6 +225,8 @@ test('in Turkish on a small phone, a disciplinary chain keeps its subject out', 
 
   await page.goto(`/app/admin/chains/${company.formTypeIds.disciplinary}`);
   await button(page, /^1. adımı düzenle/).click();
+  await button(page, 'Koşul ekle').click();
+  await expect(button(page, /^Yalnızca bu birimde/)).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
   await pickIn(page, 'Talep sahibi', 'Selin Aksoy');
   await pickIn(page, 'İlgili çalışan', 'Elif Demir');

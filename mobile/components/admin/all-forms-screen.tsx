@@ -13,11 +13,11 @@ import {
   InnerScreen,
   PagedList,
   Pill,
-  Row,
   SearchField,
   StatusTag,
   Text,
 } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useFormat } from '@/hooks/use-format';
 import { usePagedList } from '@/hooks/use-paged-list';
@@ -65,7 +65,7 @@ export function AllFormsScreen(): ReactElement {
           value={status}
           onChange={setStatus}
         />
-        <Row wrap role="group" aria-label={t('admin.attention.title')} style={styles.attention}>
+        <View role="group" aria-label={t('admin.attention.title')} style={styles.attention}>
           {attentionKinds.map((name) => (
             <Pill
               key={name}
@@ -74,7 +74,7 @@ export function AllFormsScreen(): ReactElement {
               onPress={() => setAttention(name === attention ? undefined : name)}
             />
           ))}
-        </Row>
+        </View>
       </View>
     </>
   );
@@ -115,5 +115,5 @@ function FormCard({ row }: { row: FormRow }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  attention: { rowGap: 0 },
+  attention: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

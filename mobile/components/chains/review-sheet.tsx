@@ -1,5 +1,5 @@
-import { chainEndpoints, tidyStep, type FieldProblem } from '@hr-approval/core';
-import type { ReactElement } from 'react';
+import { chainEndpoints, tidyStep, type FieldProblem, type RouteOutcome } from '@hr-approval/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -19,7 +19,7 @@ import { useWrite } from '@/hooks/use-write';
 import { putResource } from '@/stores/cache-store';
 
 import { ChainChanges } from './chain-changes';
-import { SimulationResult } from './simulation-result';
+import { SimulatedPeople, SimulationResult } from './simulation-result';
 
 interface ReviewSheetProps {
   draft: ChainEditing;
@@ -36,6 +36,7 @@ export function ReviewSheet({ draft, onRefused, onClose }: ReviewSheetProps): Re
   const steps = draft.steps.map(tidyStep);
   const simulation = useResource(chainEndpoints.simulate, { params, body: { steps } });
   const saving = useWrite(chainEndpoints.save);
+  const [listed, setListed] = useState<RouteOutcome | null>(null);
   const refused = (saving.error ?? simulation.error)?.problem?.fields;
   const pending = simulation.data?.pendingForms;
 
@@ -46,6 +47,20 @@ export function ReviewSheet({ draft, onRefused, onClose }: ReviewSheetProps): Re
     draft.reset();
     onClose();
     showToast({ tone: 'success', title: t('chains.review.saved', { version: outcome.data.version }) });
+  }
+
+  if (listed) {
+    return (
+      <Sheet
+        tall
+        visible
+        title={t(`chains.review.outcome.${listed}`)}
+        subtitle={t(`chains.review.outcomeHint.${listed}`)}
+        onClose={() => setListed(null)}
+      >
+        <SimulatedPeople formTypeId={params.id} steps={steps} outcome={listed} />
+      </Sheet>
+    );
   }
 
   const footer = refused ? (
@@ -87,7 +102,7 @@ export function ReviewSheet({ draft, onRefused, onClose }: ReviewSheetProps): Re
           message={pending > 0 ? t('chains.review.pending', { count: pending }) : t('chains.review.nonePending')}
         />
       )}
-      {simulation.data && <SimulationResult simulation={simulation.data} formTypeId={params.id} steps={steps} />}
+      {simulation.data && <SimulationResult simulation={simulation.data} onList={setListed} />}
       {!simulation.data && !refused && <ResourceState resource={simulation} />}
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { chainEndpoints, routeOutcomes, type RouteOutcome, type Simulation, type StepRule } from '@hr-approval/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,6 @@ import {
   Row,
   RuledRow,
   Section,
-  Sheet,
   Text,
   Icon,
 } from '@/components/ui';
@@ -31,16 +30,15 @@ const outcomeLooks: Record<RouteOutcome, { name: IconName; tone: Tone }> = {
   nobody: { name: 'person-off', tone: 'danger' },
 };
 
-interface Simulated {
-  formTypeId: string;
-  steps: StepRule[];
+interface SimulationResultProps {
+  simulation: Simulation;
+  onList(outcome: RouteOutcome): void;
 }
 
-export function SimulationResult({ simulation, ...simulated }: Simulated & { simulation: Simulation }): ReactElement {
+export function SimulationResult({ simulation, onList }: SimulationResultProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const format = useFormat();
-  const [listed, setListed] = useState<RouteOutcome | null>(null);
   const { people, outcomes, stepReach, requestsTried } = simulation;
   const met = routeOutcomes.filter((outcome) => outcomes[outcome] > 0);
 
@@ -71,7 +69,7 @@ export function SimulationResult({ simulation, ...simulated }: Simulated & { sim
                   <View style={styles.chevron}>{anyone && <Icon name="chevron-right" />}</View>
                 </Row>
               }
-              onPress={anyone ? () => setListed(outcome) : undefined}
+              onPress={anyone ? () => onList(outcome) : undefined}
             />
           );
         })}
@@ -92,54 +90,46 @@ export function SimulationResult({ simulation, ...simulated }: Simulated & { sim
               />
             ),
         )}
-      {listed && <PeopleSheet {...simulated} outcome={listed} onClose={() => setListed(null)} />}
     </Section>
   );
 }
 
-function PeopleSheet({
-  formTypeId,
-  steps,
-  outcome,
-  onClose,
-}: Simulated & { outcome: RouteOutcome; onClose(): void }): ReactElement {
+interface SimulatedPeopleProps {
+  formTypeId: string;
+  steps: StepRule[];
+  outcome: RouteOutcome;
+}
+
+export function SimulatedPeople({ formTypeId, steps, outcome }: SimulatedPeopleProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const list = usePagedList(chainEndpoints.simulatedPeople, { params: { id: formTypeId }, body: { steps, outcome } });
   return (
-    <Sheet
-      tall
-      visible
-      title={t(`chains.review.outcome.${outcome}`)}
-      subtitle={t(`chains.review.outcomeHint.${outcome}`)}
-      onClose={onClose}
-    >
-      <PagedList
-        list={list}
-        empty={<EmptyState icon="people-outline" title={t('chains.review.nobodyListed')} />}
-        renderItem={({ displayName, unitName, example, route }) => {
-          const request =
-            example &&
-            t('chains.review.example', {
-              type: t(`words.leaveType.${example.leaveType}`),
-              days: format.days(example.workingDays),
-            });
-          return (
-            <Card>
-              <View>
-                <Text variant="heading">{displayName}</Text>
-                {(unitName ?? request) && (
-                  <Text variant="small" color="muted">
-                    {[unitName, request].filter(Boolean).join(' · ')}
-                  </Text>
-                )}
-              </View>
-              <PlannedSteps steps={route} />
-            </Card>
-          );
-        }}
-      />
-    </Sheet>
+    <PagedList
+      list={list}
+      empty={<EmptyState icon="people-outline" title={t('chains.review.nobodyListed')} />}
+      renderItem={({ displayName, unitName, example, route }) => {
+        const request =
+          example &&
+          t('chains.review.example', {
+            type: t(`words.leaveType.${example.leaveType}`),
+            days: format.days(example.workingDays),
+          });
+        return (
+          <Card>
+            <View>
+              <Text variant="heading">{displayName}</Text>
+              {(unitName ?? request) && (
+                <Text variant="small" color="muted">
+                  {[unitName, request].filter(Boolean).join(' · ')}
+                </Text>
+              )}
+            </View>
+            <PlannedSteps steps={route} />
+          </Card>
+        );
+      }}
+    />
   );
 }
 

@@ -1,12 +1,21 @@
-import { leaveTypes, resolvers, stepRoles, type FormKind, type LeaveType, type StepCondition } from '@hr-approval/core';
-import type { ReactElement } from 'react';
+import {
+  leaveTypes,
+  resolvers,
+  stepRoles,
+  tidyStep,
+  type FormKind,
+  type LeaveType,
+  type StepCondition,
+} from '@hr-approval/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ColleagueField } from '@/components/admin/colleague-field';
 import { DaysField } from '@/components/admin/days-field';
-import { Column, FieldFrame, FilterPills, Pill, Row, Text } from '@/components/ui';
+import { Button, Column, FieldFrame, FilterPills, Pill, Text } from '@/components/ui';
 import { UnitField } from '@/components/units/unit-picker';
+import { space } from '@/constants/theme';
 import { faultsOf, type DraftStep } from '@/lib/chain-draft';
 
 interface StepFieldsProps {
@@ -18,13 +27,9 @@ interface StepFieldsProps {
 export function StepFields({ kind, step, onChange }: StepFieldsProps): ReactElement {
   const { t } = useTranslation();
   const faults = faultsOf(step);
-  const { leaveTypes: chosenTypes = [], minDays, unitId } = step.when ?? {};
-  const withCondition = (condition: StepCondition): Partial<DraftStep> => ({ when: { ...step.when, ...condition } });
-
-  function toggleType(type: LeaveType): void {
-    const next = leaveTypes.filter((other) => chosenTypes.includes(other) !== (other === type));
-    onChange(withCondition({ leaveTypes: next.length > 0 ? next : undefined }));
-  }
+  const [conditional, setConditional] = useState(false);
+  // Once shown they stay, so that clearing the last one does not take its field away.
+  if (!conditional && tidyStep(step).when) setConditional(true);
 
   return (
     <Column>
@@ -57,6 +62,35 @@ export function StepFields({ kind, step, onChange }: StepFieldsProps): ReactElem
         />
       )}
 
+      {conditional ? (
+        <ConditionFields kind={kind} step={step} onChange={onChange} />
+      ) : (
+        <Button
+          compact
+          variant="outline"
+          tone="info"
+          icon="filter-list"
+          label={t('chains.step.addConditions')}
+          onPress={() => setConditional(true)}
+        />
+      )}
+    </Column>
+  );
+}
+
+function ConditionFields({ kind, step, onChange }: StepFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const faults = faultsOf(step);
+  const { leaveTypes: chosenTypes = [], minDays, unitId } = step.when ?? {};
+  const withCondition = (condition: StepCondition): Partial<DraftStep> => ({ when: { ...step.when, ...condition } });
+
+  function toggleType(type: LeaveType): void {
+    const next = leaveTypes.filter((other) => chosenTypes.includes(other) !== (other === type));
+    onChange(withCondition({ leaveTypes: next.length > 0 ? next : undefined }));
+  }
+
+  return (
+    <Column>
       <View>
         <Text weight="semibold">{t('chains.step.conditions')}</Text>
         <Text variant="caption" color="muted">
@@ -66,7 +100,7 @@ export function StepFields({ kind, step, onChange }: StepFieldsProps): ReactElem
       {kind === 'leave' && (
         <>
           <FieldFrame label={t('chains.step.leaveTypes')}>
-            <Row wrap role="group" aria-label={t('chains.step.leaveTypes')} style={{ rowGap: 0 }}>
+            <View role="group" aria-label={t('chains.step.leaveTypes')} style={styles.pills}>
               {leaveTypes.map((type) => (
                 <Pill
                   key={type}
@@ -75,7 +109,7 @@ export function StepFields({ kind, step, onChange }: StepFieldsProps): ReactElem
                   onPress={() => toggleType(type)}
                 />
               ))}
-            </Row>
+            </View>
           </FieldFrame>
           <DaysField
             label={t('chains.step.minDays')}
@@ -98,3 +132,7 @@ export function StepFields({ kind, step, onChange }: StepFieldsProps): ReactElem
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, InnerScreen, LabelledValue, ResourceState, Row, showToast, Tag, Text } from '@/components/ui';
-import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useResource } from '@/hooks/use-resource';
 import { useWrite } from '@/hooks/use-write';
@@ -78,7 +77,7 @@ function YearCard({ userId, name, year, entitlement }: YearCardProps): ReactElem
         )}
       </Row>
       {entitlement && (
-        <Row wrap style={styles.figures}>
+        <Row wrap gap="xl">
           {figure('entitled', entitlement.annualEntitled)}
           {figure('used', entitlement.annualUsed)}
           {carried && figure('base', entitlement.base)}
@@ -110,5 +109,4 @@ function YearCard({ userId, name, year, entitlement }: YearCardProps): ReactElem
 
 const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between' },
-  figures: { columnGap: space.xxl },
 });

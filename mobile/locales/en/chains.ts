@@ -43,6 +43,7 @@ export const chains = {
       role: 'Everyone with the role sees it, and the first decision counts.',
       user: 'Goes to HR if this person cannot take it, as on their own form.',
     },
+    addConditions: 'Add conditions',
     conditions: 'Conditions',
     conditionsHint: 'The step is left out unless all of them hold.',
     leaveTypes: 'Only these leave types',
@@ -122,7 +123,7 @@ export const chains = {
   conflict: {
     title: '{{name}} saved version {{version}} while you were editing',
     message: 'Your edits are still here. This is what they changed:',
-    hint: 'Their version stays in the saved versions, and Undo brings yours back.',
+    hint: 'Nothing is lost either way: theirs stays in the saved versions, and if you use it, Undo brings yours back.',
     keepMine: 'Keep mine',
     useTheirs: 'Use theirs',
   },

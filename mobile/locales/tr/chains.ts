@@ -46,6 +46,7 @@ export const chains: Wording<typeof en.chains> = {
       role: 'Bu roldeki herkes görür; verilen ilk karar geçerlidir.',
       user: "Bu kişi karar veremiyorsa (örneğin kendi formunda) İK'ya gider.",
     },
+    addConditions: 'Koşul ekle',
     conditions: 'Koşullar',
     conditionsHint: 'Adım yalnızca tüm koşullar sağlanırsa uygulanır.',
     leaveTypes: 'Yalnızca bu izin türlerinde',
@@ -125,7 +126,7 @@ export const chains: Wording<typeof en.chains> = {
   conflict: {
     title: 'Siz düzenlerken {{name}} yeni bir sürüm kaydetti (sürüm {{version}})',
     message: 'Düzenlemeleriniz duruyor. Yeni sürümde değişenler:',
-    hint: 'Yeni sürüm kayıtlı sürümlerde kalır; sizinkine "Geri al" ile dönebilirsiniz.',
+    hint: 'Hiçbir şey kaybolmaz: yeni sürüm kayıtlı kalır; onu seçerseniz sizinkine "Geri al" ile dönebilirsiniz.',
     keepMine: 'Benimkiyle devam et',
     useTheirs: 'Yeni sürümü kullan',
   },
