@@ -269,3 +269,12 @@ describe('refusing', () => {
     ).toBe(403);
   });
 });
+
+it('keeps the days that were carried in when the same list is imported again', async () => {
+  const company = await server.company({ people: { ada: { entitled: { 2026: 14 } } } });
+  const { admin, ada } = company.people;
+  await admin.call(entitlementEndpoints.open, { params: { year: 2027 }, body: { carryForward: true, carryLimit: 5 } });
+  expect(await runImport(company, lines('login,entitlement', 'ada,14'))).toMatchObject({ updated: 0 });
+  await runImport(company, lines('login,entitlement', 'ada,20'));
+  expect((await entitledOf(company, ada))[0]).toMatchObject({ base: 20, carriedIn: 5, annualEntitled: 25 });
+});

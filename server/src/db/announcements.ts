@@ -12,7 +12,8 @@ export interface OrgAnnouncement extends Required<Announcement> {
 export type AnnouncementListener = (announcement: OrgAnnouncement | null) => void;
 
 const channel = 'announcements';
-const gatherMs = 5;
+// Each NOTIFY wakes every process, so a busy one sends few and full ones.
+const gatherMs = 50;
 const retryMs = 500;
 // NOTIFY carries under 8,000 bytes, and an id takes 39 of them.
 const idsPerPayload = 180;

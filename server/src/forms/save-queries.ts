@@ -7,14 +7,6 @@ import { noticeWrites } from '../notifications/queries';
 import { readableBy } from './access-queries';
 import { rowOf, writtenColumns } from './columns';
 
-const fixedColumns = ['id', 'form_type_id', 'requester_id', 'kind', 'created_at'];
-const insertedColumns = sql.raw(writtenColumns.join(', '));
-const assignments = sql.raw(
-  writtenColumns
-    .filter((column) => !fixedColumns.includes(column))
-    .map((column) => `${column} = c.${column}`)
-    .join(', '),
-);
 const teamOfRequester = sql`(select manager_id from users where id = c.requester_id and active)`;
 
 // The subquery hides the array's length. Knowing it, PostgreSQL would plan the statement anew on every call.
@@ -22,23 +14,35 @@ function idsOf(changes: FormChange[]): RawBuilder<unknown> {
   return sql`(select ${changes.map(({ form }) => form.id)}::uuid[])::uuid[]`;
 }
 
-function formRows(changes: FormChange[]): RawBuilder<unknown> {
-  return sql`jsonb_populate_recordset(null::forms, ${jsonb(changes.map(({ form }) => rowOf(form)))}) c`;
+function formRows(rows: Record<string, unknown>[]): RawBuilder<unknown> {
+  return sql`jsonb_populate_recordset(null::forms, ${jsonb(rows)}) c`;
+}
+
+function insertForms({ org }: OrgScope, changes: FormChange[]): RawBuilder<unknown> {
+  const columns = sql.raw(writtenColumns.join(', '));
+  return sql`insert into forms (org_id, team_id, ${columns})
+    select ${org.id}::uuid, ${teamOfRequester}, ${columns} from ${formRows(changes.map(({ form }) => rowOf(form)))}`;
+}
+
+/** Sends only the columns that some change touched. */
+function updateForms(changes: FormChange[]): RawBuilder<unknown> {
+  const pairs = changes.map(({ before, form }) => ({ old: rowOf(before), row: rowOf(form) }));
+  const touched = writtenColumns.filter((column) => pairs.some(({ old, row }) => old[column] !== row[column]));
+  const rows = pairs.map(({ row }) =>
+    Object.fromEntries(['id', 'requester_id', ...touched].map((column) => [column, row[column]])),
+  );
+  return sql`update forms f set ${sql.raw(touched.map((column) => `${column} = c.${column}`).join(', '))}
+      ${touched.includes('start_date') ? sql`, team_id = ${teamOfRequester}` : sql``}
+    from ${formRows(rows)} where f.id = c.id and f.id = any(${idsOf(changes)})`;
 }
 
 function* writes(scope: OrgScope, changes: FormChange[]): Generator<RawBuilder<unknown>> {
   const orgId = sql`${scope.org.id}::uuid`;
 
   const created = changes.filter(({ before }) => before.version === 0);
-  if (created.length > 0) {
-    yield sql`insert into forms (org_id, team_id, ${insertedColumns})
-      select ${orgId}, ${teamOfRequester}, ${insertedColumns} from ${formRows(created)}`;
-  }
+  if (created.length > 0) yield insertForms(scope, created);
   const updated = changes.filter(({ before }) => before.version > 0);
-  if (updated.length > 0) {
-    yield sql`update forms f set team_id = ${teamOfRequester}, ${assignments}
-      from ${formRows(updated)} where f.id = c.id and f.id = any(${idsOf(updated)})`;
-  }
+  if (updated.length > 0) yield updateForms(updated);
 
   const moved = changes.filter(({ before, form }) => before.waiting !== form.waiting);
   const waits = moved.flatMap(({ form }) =>

@@ -60,10 +60,12 @@ export async function planImport(
     after.roles = dropsOwnAdmin ? storedRoles([...row.roles, 'admin']) : row.roles;
   }
 
+  // A personnel list knows the year's own days, and importing it again must not take away those carried in.
   function setEntitlement(entry: Entry, days: number): void {
     const used = entry.after.annualUsed ?? 0;
-    if (days < used) refuse(entry, 'below_used', String(days), String(used));
-    else entry.after.annualEntitled = days;
+    const total = days + (entry.after.carried ?? 0);
+    if (total < used) refuse(entry, 'below_used', String(days), String(used));
+    else entry.after.annualEntitled = total;
   }
 
   await forEachPolitely(entries, (entry) => {

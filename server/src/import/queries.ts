@@ -9,6 +9,8 @@ import type { UnitRecord } from '../units/queries';
 export interface KnownPerson extends PersonRecord {
   annualEntitled: number | null;
   annualUsed: number | null;
+  /** The part of `annualEntitled` that was moved between years. */
+  carried?: number | null;
 }
 
 /**
@@ -32,7 +34,7 @@ export async function selectKnownPeople(
       select (select manager_id from users where id = line.id) from line
     )
     select u.id, u.display_name as "displayName", u.login, u.email, u.unit_id as "unitId", u.manager_id as "managerId",
-      u.roles, u.active, b.entitled as "annualEntitled", b.used as "annualUsed"
+      u.roles, u.active, b.entitled as "annualEntitled", b.used as "annualUsed", b.carried_in - b.carried_out as carried
     from line
     cross join lateral (select * from users where id = line.id limit 1) u
     left join lateral (select * from leave_balances where user_id = line.id and year = ${year} limit 1) b on true`.execute(
