@@ -59,6 +59,7 @@ function OrangeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactEl
             const badge = badges[name];
             return (
               <Touchable
+                onFilled
                 key={route}
                 role="tab"
                 aria-selected={selected}

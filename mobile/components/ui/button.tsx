@@ -42,6 +42,7 @@ export function Button(props: ButtonProps): ReactElement {
     <Touchable
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={loading}
+      onFilled={variant === 'filled'}
       disabled={disabled || loading}
       onPress={() => onPress()}
       style={[styles.button, surfaceOf(variant, tone, colors), grow && styles.grow, disabled && styles.disabled, style]}
@@ -72,6 +73,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
+      onFilled={filled}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.iconButton, filled && { backgroundColor: colors.filled }, disabled && styles.disabled]}

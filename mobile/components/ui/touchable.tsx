@@ -3,12 +3,13 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { useColors } from '@/hooks/use-colors';
 
-export type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, 'ref'>;
+export type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, 'ref'> & {
+  /** White text on orange. */
+  onFilled?: boolean;
+};
 
 /** Anything that can be tapped: a button unless `role` says otherwise. It takes exactly one child. */
-export function Touchable({ role = 'button', ...rest }: TouchableProps): ReactElement {
-  const colors = useColors();
-  return (
-    <TouchableRipple borderless role={role} rippleColor={colors.pressed} underlayColor={colors.pressed} {...rest} />
-  );
+export function Touchable({ role = 'button', onFilled, ...rest }: TouchableProps): ReactElement {
+  const tint = useColors()[onFilled ? 'pressedFilled' : 'pressed'];
+  return <TouchableRipple borderless role={role} rippleColor={tint} underlayColor={tint} {...rest} />;
 }

@@ -2,13 +2,13 @@
 export const styles = `
 :root {
   color-scheme: light dark;
-  --background: #fff; --surface: #fff; --raised: #f8f9fb; --text: #11181c; --secondary: #3c3c43; --muted: #6e6e6e;
-  --rule: #e5e5ea; --brand: #e25b21; --filled: #ca4f1a; --accent: #ae4417; --danger: #c11f1f; --danger-fill: #dc26261f;
+  --background: #fff; --surface: #fff; --raised: #f8f9fb; --text: #11181c; --secondary: #3c3c43; --muted: #616161;
+  --rule: #e5e5ea; --brand: #e25b21; --filled: #ca4f1a; --accent: #a53f14; --danger: #b71d1d; --danger-fill: #dc26261f;
 }
 @media (prefers-color-scheme: dark) {
   :root {
-    --background: #040404; --surface: #1a1a1a; --raised: #242424; --text: #ecedee; --secondary: #a0a0a5;
-    --muted: #8b8b8b; --rule: #212121; --accent: #e87f51; --danger: #f87b7b; --danger-fill: #f871712e;
+    --background: #040404; --surface: #1a1a1a; --raised: #242424; --text: #ecedee; --secondary: #b4b4b9;
+    --muted: #a3a3a3; --rule: #212121; --accent: #ec8f66; --danger: #f98a8a; --danger-fill: #f871712e;
   }
 }
 * { box-sizing: border-box; margin: 0; }
