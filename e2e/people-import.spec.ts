@@ -16,7 +16,7 @@ test('an administrator sees what a Turkish Excel file will do, then imports it',
   expect(Object.keys(await peopleByLogin(company))).toEqual(['admin']);
 
   await page.getByRole('button', { name: '4 kişiyi aktar' }).click();
-  await page.getByRole('button', { name: 'Personel listesine git' }).click();
+  await page.getByRole('button', { name: 'Çalışanlara git' }).click();
   await expect(shown(page, 'Çağrı Işık')).toBeVisible();
 });
 

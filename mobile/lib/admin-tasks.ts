@@ -30,7 +30,7 @@ function standingTasks(t: TFunction, overview: Overview): Record<'hr' | 'manager
       hint: t('admin.attention.noHrFix'),
       icon: 'badge',
       tone: 'danger',
-      href: '/admin/people',
+      href: '/admin/people?choose=hr',
       done: hasHr,
     },
     managers: {
@@ -65,7 +65,7 @@ function holidayTask(t: TFunction, year: number): AdminTask {
 
 /** What a new organisation works through, in order, with what is done already. */
 export function setUpTasks(t: TFunction, overview: Overview): AdminTask[] {
-  const { year, people, yearsWithoutHolidays } = overview;
+  const { year, people, uninvited, yearsWithoutHolidays } = overview;
   const { hr, managers, entitlements } = standingTasks(t, overview);
   return [
     {
@@ -73,7 +73,7 @@ export function setUpTasks(t: TFunction, overview: Overview): AdminTask[] {
       hint: t('admin.setUp.peopleHint'),
       icon: 'group-add',
       tone: 'brand',
-      href: '/admin/import',
+      href: '/admin/people',
       done: people > 1,
     },
     { ...hr, title: t('admin.setUp.hr'), hint: t('admin.setUp.hrHint') },
@@ -85,6 +85,14 @@ export function setUpTasks(t: TFunction, overview: Overview): AdminTask[] {
     },
     { ...holidayTask(t, year), title: t('admin.setUp.holidays', { year }), done: !yearsWithoutHolidays.includes(year) },
     { ...entitlements, title: t('admin.setUp.entitlements', { year }) },
+    {
+      title: t('admin.setUp.invite'),
+      hint: uninvited > 0 ? t('admin.setUp.uninvited', { count: uninvited }) : t('admin.setUp.inviteHint'),
+      icon: 'mail-outline',
+      tone: 'brand',
+      href: uninvited > 0 ? '/admin/people?signIn=none' : '/admin/people/new',
+      done: people > 1 && uninvited === 0,
+    },
   ];
 }
 

@@ -1,4 +1,11 @@
-import { personGaps, type PersonGap, type PersonRef, type SignInState, type UnitRef } from '@hr-approval/core';
+import {
+  personGaps,
+  signInStates,
+  type PersonGap,
+  type PersonRef,
+  type SignInState,
+  type UnitRef,
+} from '@hr-approval/core';
 
 export interface PeopleFilters {
   status: 'active' | 'inactive' | 'all';
@@ -10,15 +17,17 @@ export interface PeopleFilters {
 
 export const noPeopleFilters: PeopleFilters = { status: 'active' };
 
-/** What a link to `/admin/people` may carry. The names are only for the pills. */
+/** What a link to `/admin/people` may carry. The names are only for the pills, and `choose=hr` for a hint. */
 export type PeopleLink = Partial<
-  Record<'filter' | 'status' | 'unitId' | 'unitName' | 'managerId' | 'managerName', string>
+  Record<'choose' | 'filter' | 'signIn' | 'status' | 'unitId' | 'unitName' | 'managerId' | 'managerName', string>
 >;
 
-export function filtersOfLink({ filter, status, unitId, unitName, managerId, managerName }: PeopleLink): PeopleFilters {
+export function filtersOfLink(link: PeopleLink): PeopleFilters {
+  const { filter, signIn, status, unitId, unitName, managerId, managerName } = link;
   return {
     status: status === 'inactive' || status === 'all' ? status : 'active',
     gap: personGaps.find((gap) => gap === filter),
+    signIn: signInStates.find((state) => state === signIn),
     unit: unitId ? { id: unitId, name: unitName ?? '…' } : undefined,
     manager: managerId ? { id: managerId, displayName: managerName ?? '…' } : undefined,
   };

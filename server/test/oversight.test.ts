@@ -34,6 +34,7 @@ test('a new organisation has everything to set up', async () => {
     forms: noForms,
     people: 1,
     withoutEntitlement: 1,
+    uninvited: 0,
     hasHr: false,
     yearsWithoutHolidays: [2027],
     yearToOpen: null,

@@ -19,6 +19,8 @@ export const overviewSchema = z.object({
   people: z.int(),
   withoutManager: z.int(),
   withoutEntitlement: z.int(),
+  /** Those with no password and no invitation. */
+  uninvited: z.int(),
   hasHr: z.boolean(),
   inactiveSteps: z.array(
     z.object({ formTypeId: idSchema, kind: z.enum(formKinds), order: z.int(), displayName: z.string() }),

@@ -28,10 +28,10 @@ const statuses = formStatuses.filter((status) => status !== 'draft');
 
 export function AllFormsScreen(): ReactElement {
   const { t } = useTranslation();
-  const linked = useLocalSearchParams().attention;
-  const [attention, setAttention] = useState(attentionKinds.find((name) => name === linked));
-  const [status, setStatus] = useState<(typeof statuses)[number] | undefined>();
-  const [kind, setKind] = useState<FormKind | undefined>();
+  const linked = useLocalSearchParams();
+  const [attention, setAttention] = useState(attentionKinds.find((name) => name === linked.attention));
+  const [status, setStatus] = useState(statuses.find((name) => name === linked.status));
+  const [kind, setKind] = useState(formKinds.find((name) => name === linked.kind));
   const [text, setText] = useState('');
   const q = useDebounced(text.trim());
   const list = usePagedList(formEndpoints.list, { query: { all: '1', attention, status, kind, q } });

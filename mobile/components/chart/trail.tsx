@@ -31,28 +31,30 @@ export function Trail({ top, steps, onOpen }: TrailProps): ReactElement {
       {levels.slice(0, -1).map(({ id, name }) => (
         <Fragment key={id ?? ''}>
           <Touchable style={styles.level} onPress={() => onOpen(id)}>
-            <Text variant="small" weight="medium" color="brand">
+            <Text variant="small" weight="medium" color="brand" numberOfLines={1}>
               {name}
             </Text>
           </Touchable>
           <Icon name="chevron-right" size={16} />
         </Fragment>
       ))}
-      <Text variant="small" weight="semibold" style={styles.open}>
+      <Text variant="small" weight="semibold" numberOfLines={2} style={styles.open}>
         {levels.at(-1)?.name}
       </Text>
     </ScrollView>
   );
 }
 
+// A long name is cut short, so that the way up stays in view on a small phone.
 const styles = StyleSheet.create({
   trail: { minHeight: sizes.touch, alignItems: 'center' },
   level: {
     minHeight: sizes.touch,
     minWidth: sizes.touch,
+    maxWidth: 120,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radii.sm,
   },
-  open: { paddingHorizontal: space.xs },
+  open: { maxWidth: 200, paddingHorizontal: space.xs },
 });

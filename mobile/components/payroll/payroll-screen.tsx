@@ -1,6 +1,7 @@
 import { payrollEndpoints } from '@hr-approval/core';
 import { addMonths } from 'date-fns/addMonths';
 import { format as formatDate } from 'date-fns/format';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
@@ -68,7 +69,14 @@ export function PayrollScreen(): ReactElement {
         </Row>
       </Card>
       <Text color="secondary">{t('payroll.contents')}</Text>
-      <InlineNotice tone="neutral" message={t('payroll.pending')} />
+      <InlineNotice
+        tone="neutral"
+        message={t('payroll.pending')}
+        action={{
+          label: t('payroll.seePending'),
+          onPress: () => router.push('/admin/forms?kind=leave&status=pending'),
+        }}
+      />
     </InnerScreen>
   );
 }

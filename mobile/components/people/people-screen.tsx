@@ -60,6 +60,7 @@ export function PeopleScreen(): ReactElement {
     selection.add((await callApi(peopleEndpoints.list, { query: { ...listQuery, limit: moveLimit } })).items);
   });
   const narrowed = Boolean(q || gap || signIn || unit || manager) || status !== 'active';
+  const choosingHr = link.choose === 'hr' && counts?.hr === 0;
 
   const closeSheet = (): void => setSheet(null);
   const stopSelecting = (): void => {
@@ -125,13 +126,16 @@ export function PeopleScreen(): ReactElement {
         onChange={setRole}
       />
       <AppliedFilters filters={filters} onChange={setFilters} />
-      {!selecting && !q && role === 'employee' && <MailInvitations query={query} />}
+      {choosingHr && <InlineNotice icon="badge" message={t('people.chooseHr')} />}
+      {!selecting && !choosingHr && !q && role === 'employee' && <MailInvitations query={query} />}
       {!narrowed && counts?.employee === 1 && (
-        <InlineNotice
-          title={t('people.aloneTitle')}
-          message={t('people.aloneMessage')}
-          action={{ label: t('people.import'), onPress: importPeople }}
-        />
+        <>
+          <InlineNotice title={t('people.aloneTitle')} message={t('people.aloneMessage')} />
+          <Row>
+            <Button grow variant="soft" label={t('people.add')} onPress={addPerson} />
+            <Button grow variant="soft" label={t('people.import')} onPress={importPeople} />
+          </Row>
+        </>
       )}
     </>
   );

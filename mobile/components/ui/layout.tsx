@@ -14,7 +14,10 @@ export function Column({ gap = 'md', style, ...rest }: GroupProps): ReactElement
 }
 
 export function Row({ gap = 'sm', wrap, style, ...rest }: GroupProps & { wrap?: boolean }): ReactElement {
-  return <View {...rest} style={[styles.row, { gap: space[gap] }, wrap && styles.wrap, style]} />;
+  // In a browser, an inline `gap` would outrank the `rowGap` or `columnGap` of `style`.
+  return (
+    <View {...rest} style={[styles.row, { rowGap: space[gap], columnGap: space[gap] }, wrap && styles.wrap, style]} />
+  );
 }
 
 interface SectionProps {

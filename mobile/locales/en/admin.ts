@@ -5,7 +5,7 @@ export const admin = {
     progress: '{{done}} of {{total}} done',
     done: 'Done',
     people: 'Add your people',
-    peopleHint: 'Import a spreadsheet, with managers and units',
+    peopleHint: 'One by one, or from a spreadsheet',
     hr: 'Give someone the HR role',
     hrHint: 'So that your own forms have an approver too',
     managers: 'Give everyone a manager',
@@ -14,6 +14,10 @@ export const admin = {
     holidaysHint: 'They are not counted as leave',
     entitlements: 'Set annual leave for {{year}}',
     entitlementsHint: 'Annual leave cannot be requested without it',
+    invite: 'Invite your people',
+    inviteHint: 'Each gets a link at which to choose a password',
+    uninvited_one: '{{count, number}} person has not been invited',
+    uninvited_other: '{{count, number}} people have not been invited',
   },
   attention: {
     title: 'Needs attention',
@@ -29,7 +33,7 @@ export const admin = {
     fix: {
       needs_approver: 'Reassign the step',
       uncovered: 'No stand-in may take it: reassign the step',
-      overdue: 'See who is holding it up',
+      overdue: 'Open one to see who has it, or to reassign it',
       needs_recount: 'The calendar changed after approval',
     },
     noHr: 'Nobody holds the HR role',

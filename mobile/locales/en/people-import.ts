@@ -45,7 +45,7 @@ export const peopleImport = {
   apply_one: 'Import {{count, number}} person',
   apply_other: 'Import {{count, number}} people',
   done: 'Imported',
-  inviteNext: 'New people cannot sign in until you invite them, from their own page.',
+  inviteNext: 'New people cannot sign in until you invite them, from People.',
   seePeople: 'Go to People',
   figures: { created: 'New', updated: 'Changed', unchanged: 'Unchanged' },
   kinds: { create: 'New', update: 'Changed' },

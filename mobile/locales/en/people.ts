@@ -11,6 +11,7 @@ export const people = {
   showEveryone: 'Show everyone',
   aloneTitle: 'You are the only one here so far',
   aloneMessage: 'Add people one by one, or bring everyone in from a CSV or Excel file.',
+  chooseHr: 'Open the person who will decide HR steps, and turn on their HR role.',
   select: 'Select people to move',
   selectAll: 'Select all',
   selected: '{{count, number}} selected',

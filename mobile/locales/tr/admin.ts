@@ -11,7 +11,7 @@ export const admin: Wording<typeof en.admin> = {
     progress: '{{done}}/{{total}} tamamlandı',
     done: 'Tamamlandı',
     people: 'Çalışanlarınızı ekleyin',
-    peopleHint: 'Yönetici ve birimleriyle birlikte bir tablodan aktarın',
+    peopleHint: 'Tek tek ekleyin veya bir tablodan aktarın',
     hr: 'Bir kişiye İK rolü verin',
     hrHint: 'Böylece kendi formlarınızın da bir onaycısı olur',
     managers: 'Herkese yönetici atayın',
@@ -20,6 +20,10 @@ export const admin: Wording<typeof en.admin> = {
     holidaysHint: 'Tatil günleri izinden düşülmez',
     entitlements: '{{year}} yıllık izin haklarını girin',
     entitlementsHint: 'Hak tanımlanmadan yıllık izin talep edilemez',
+    invite: 'Çalışanlarınızı davet edin',
+    inviteHint: 'Herkes kendi bağlantısından şifresini belirler',
+    uninvited_one: '{{count, number}} kişi henüz davet edilmedi',
+    uninvited_other: '{{count, number}} kişi henüz davet edilmedi',
   },
   attention: {
     title: 'İşlem bekleyenler',
@@ -35,7 +39,7 @@ export const admin: Wording<typeof en.admin> = {
     fix: {
       needs_approver: 'Adımı başka birine atayın',
       uncovered: 'Vekil karar veremiyor: adımı başka birine atayın',
-      overdue: 'Kimde beklediğini görün',
+      overdue: 'Formu açıp kimde beklediğini görün',
       needs_recount: 'Takvim onaydan sonra değişti',
     },
     noHr: 'İK rolünde kimse yok',

@@ -9,10 +9,10 @@ export const audit: Wording<typeof en.audit> = {
   yes: 'Evet',
   no: 'Hayır',
   actions: {
-    'organisation.created': '{{target}} kurumu oluşturuldu',
+    'organisation.created': 'Kurum oluşturuldu: {{target}}',
     'password.set': '{{target}} şifresini belirledi',
     'admin.recovered': '{{target}} için giriş bilgileri sunucu sorumlusu tarafından sıfırlandı',
-    'people.imported': '{{actor}}, {{target}} dosyasından personel aktardı',
+    'people.imported': '{{actor}}, {{target}} dosyasından çalışanları aktardı',
     'payroll.exported': '{{actor}}, {{target}} dönemi için bordro dosyasını aldı',
     'user.created': '{{actor}}, {{target}} adlı çalışanı ekledi',
     'user.updated': '{{actor}}, {{target}} adlı çalışanın bilgilerini değiştirdi',

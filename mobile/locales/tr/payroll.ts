@@ -9,6 +9,7 @@ export const payroll: Wording<typeof en.payroll> = {
     'Her çalışanın bu aydaki onaylı izinlerini, türüne göre iş günü ve takvim günü olarak gösteren bir CSV dosyası. Ay sonunu aşan izinler bölünür, düzeltmeler yansıtılır.',
   pending:
     'Onay bekleyen talepler günlere dahil değildir. Sayıları son sütunda yer alır; dönemi kapatmadan önce kontrol edin.',
+  seePending: 'Bekleyen izinleri gör',
   download: 'Dosyayı indir',
   share: 'Dosyayı paylaş',
   fileName: 'izinler-{{month}}.csv',

@@ -2,11 +2,11 @@ import type * as en from '../en';
 import type { Wording } from '../wording';
 
 export const peopleImport: Wording<typeof en.peopleImport> = {
-  title: 'Personel aktarımı',
+  title: 'Çalışanları içe aktar',
   choose: 'Dosya seç',
   chooseAgain: 'Başka dosya seç',
   intro: {
-    title: 'Personel listenizle başlayın',
+    title: 'Çalışan listenizle başlayın',
     message:
       'Başlık satırı olan, en fazla {{rows, number}} kişilik bir Excel (.xlsx) veya CSV dosyası seçin. Değişiklikleri uygulanmadan önce göreceksiniz.',
     login: 'Satırın kime ait olduğunu belirler. Yoksa e-posta adresi kullanılır.',
@@ -46,8 +46,8 @@ export const peopleImport: Wording<typeof en.peopleImport> = {
   apply_one: '{{count, number}} kişiyi aktar',
   apply_other: '{{count, number}} kişiyi aktar',
   done: 'Aktarım tamamlandı',
-  inviteNext: 'Yeni kişiler, kendi sayfalarından davet gönderildikten sonra giriş yapabilir.',
-  seePeople: 'Personel listesine git',
+  inviteNext: 'Yeni çalışanlar, Çalışanlar sayfasından davet edildikten sonra giriş yapabilir.',
+  seePeople: 'Çalışanlara git',
   figures: { created: 'Yeni', updated: 'Değişen', unchanged: 'Değişmeyen' },
   kinds: { create: 'Yeni', update: 'Değişen' },
   newUnits_one: '{{count, number}} yeni birim: {{names}}',

@@ -14,6 +14,7 @@ export const people: Wording<typeof en.people> = {
   showEveryone: 'Herkesi göster',
   aloneTitle: 'Şimdilik yalnızca siz varsınız',
   aloneMessage: 'Çalışanları tek tek ekleyin veya CSV ya da Excel dosyasından topluca aktarın.',
+  chooseHr: 'İK adımlarını karara bağlayacak çalışanı seçin ve İK rolünü açın.',
   select: 'Taşınacak çalışanları seç',
   selectAll: 'Tümünü seç',
   selected: '{{count, number}} kişi seçildi',

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Scope } from '../db/scope';
 import { fullyReadableBy, readableBy } from '../forms/access-queries';
 import { attentionFilter } from '../forms/attention-queries';
-import { hasGap } from '../people/filter-queries';
+import { hasGap, inSignInState } from '../people/filter-queries';
 
 type Findings = Omit<Overview, 'year' | 'inactiveSteps'>;
 
@@ -22,6 +22,7 @@ export async function selectFindings(scope: Scope, years: number[]): Promise<Fin
       (select count(*) from users where active) as people,
       (select count(*) from users u where ${hasGap(scope, 'no_manager')}) as "withoutManager",
       (select count(*) from users u where ${hasGap(scope, 'no_entitlement')}) as "withoutEntitlement",
+      (select count(*) from users u where u.active and ${inSignInState(scope, 'none')}) as uninvited,
       exists (select from users where active and roles && '{hr,admin}' and 'hr' = any(roles)) as "hasHr",
       array(
         select year from unnest(${years}::int[]) year
