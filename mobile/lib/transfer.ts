@@ -77,6 +77,9 @@ export async function uploadFile<E extends Endpoint & { upload: true }>(
   }
 }
 
-export function downloadBytes<E extends Endpoint & { produces: string }>(endpoint: E, input: ApiInput<E>): Promise<ArrayBuffer> {
+export function downloadBytes<E extends Endpoint & { produces: string }>(
+  endpoint: E,
+  input: ApiInput<E>,
+): Promise<ArrayBuffer> {
   return exchange(endpoint.method, endpointUrl(endpoint, input), null, {});
 }

@@ -29,7 +29,8 @@ function AttachmentRow({ attachment, deletable }: { attachment: Attachment; dele
   const { name, mimeType, sizeBytes } = attachment;
 
   const kilobytes = Math.ceil(sizeBytes / kilobyte);
-  const size = kilobytes < 1000 ? `${kilobytes} KB` : `${format.number(Math.round((kilobytes / kilobyte) * 10) / 10)} MB`;
+  const size =
+    kilobytes < 1000 ? `${kilobytes} KB` : `${format.number(Math.round((kilobytes / kilobyte) * 10) / 10)} MB`;
 
   async function open(): Promise<void> {
     setMenuOpen(false);
@@ -44,7 +45,13 @@ function AttachmentRow({ attachment, deletable }: { attachment: Attachment; dele
 
   return (
     <Card contentStyle={styles.card}>
-      <Touchable aria-label={t('attachments.openNamed', { name })} aria-busy={opening} disabled={opening} onPress={open} style={styles.fill}>
+      <Touchable
+        aria-label={t('attachments.openNamed', { name })}
+        aria-busy={opening}
+        disabled={opening}
+        onPress={open}
+        style={styles.fill}
+      >
         <Row gap="md" style={styles.file}>
           <Thumbnail attachment={attachment} />
           <View style={styles.fill}>
@@ -59,7 +66,14 @@ function AttachmentRow({ attachment, deletable }: { attachment: Attachment; dele
         </Row>
       </Touchable>
       <IconButton icon="more-vert" label={t('attachments.menu', { name })} onPress={() => setMenuOpen(true)} />
-      {menuOpen && <AttachmentMenu attachment={attachment} deletable={deletable} onOpen={open} onClose={() => setMenuOpen(false)} />}
+      {menuOpen && (
+        <AttachmentMenu
+          attachment={attachment}
+          deletable={deletable}
+          onOpen={open}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
       {photo && <PhotoViewer photo={photo} onClose={() => setPhoto(null)} />}
     </Card>
   );

@@ -9,7 +9,11 @@ import { useDeniedSources } from '@/hooks/use-denied-sources';
 import { type AttachmentSource, attachmentSources, pickFrom } from '@/lib/attachment-sources';
 import type { LocalFile } from '@/lib/local-file';
 
-const icons: Record<AttachmentSource, IconName> = { camera: 'photo-camera', library: 'photo-library', files: 'folder-open' };
+const icons: Record<AttachmentSource, IconName> = {
+  camera: 'photo-camera',
+  library: 'photo-library',
+  files: 'folder-open',
+};
 
 interface SourceRowsProps {
   /** How many more files the form takes. */

@@ -38,7 +38,13 @@ export function Thumbnail({ attachment }: { attachment: Attachment }): ReactElem
   return (
     <View aria-hidden>
       {/* Its own cache would outlive sign-out. */}
-      <Image source={{ uri }} cachePolicy="none" accessibilityLabel="" onError={() => setUri(null)} style={styles.picture} />
+      <Image
+        source={{ uri }}
+        cachePolicy="none"
+        accessibilityLabel=""
+        onError={() => setUri(null)}
+        style={styles.picture}
+      />
     </View>
   );
 }
