@@ -128,6 +128,8 @@ test('the year is opened, gaps are filled, and one entitlement is set with a rea
   await expectAccessible(page);
   await button(page, 'Open 2027').click();
   await button(sheet(page, 'Open 2027?'), 'Open 2027').click();
+  await expect(page).toHaveURL(/\/admin\/entitlements$/);
+  await button(page, 'Open the year').click();
   await expect(shown(page, 'There is nothing to copy or move.')).toBeVisible();
   await button(page, 'Back').click();
 

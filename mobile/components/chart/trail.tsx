@@ -1,6 +1,6 @@
 import { Fragment, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { radii, sizes, space } from '@/constants/theme';
@@ -17,6 +17,8 @@ interface TrailProps {
 export function Trail({ top, steps, onOpen }: TrailProps): ReactElement {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
+  // Long names are cut short, so that the way up stays in view.
+  const width = Math.min(useWindowDimensions().width, sizes.column);
   const levels = [{ id: undefined, name: top }, ...steps];
   return (
     <ScrollView
@@ -30,7 +32,7 @@ export function Trail({ top, steps, onOpen }: TrailProps): ReactElement {
     >
       {levels.slice(0, -1).map(({ id, name }) => (
         <Fragment key={id ?? ''}>
-          <Touchable style={styles.level} onPress={() => onOpen(id)}>
+          <Touchable style={[styles.level, { maxWidth: width * 0.35 }]} onPress={() => onOpen(id)}>
             <Text variant="small" weight="medium" color="brand" numberOfLines={1}>
               {name}
             </Text>
@@ -38,23 +40,21 @@ export function Trail({ top, steps, onOpen }: TrailProps): ReactElement {
           <Icon name="chevron-right" size={16} />
         </Fragment>
       ))}
-      <Text variant="small" weight="semibold" numberOfLines={2} style={styles.open}>
+      <Text variant="small" weight="semibold" numberOfLines={2} style={[styles.open, { maxWidth: width * 0.6 }]}>
         {levels.at(-1)?.name}
       </Text>
     </ScrollView>
   );
 }
 
-// A long name is cut short, so that the way up stays in view on a small phone.
 const styles = StyleSheet.create({
   trail: { minHeight: sizes.touch, alignItems: 'center' },
   level: {
     minHeight: sizes.touch,
     minWidth: sizes.touch,
-    maxWidth: 120,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radii.sm,
   },
-  open: { maxWidth: 200, paddingHorizontal: space.xs },
+  open: { paddingHorizontal: space.xs },
 });

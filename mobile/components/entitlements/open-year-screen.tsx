@@ -9,6 +9,7 @@ import {
   ConfirmSheet,
   FieldFrame,
   FilterPills,
+  goBack,
   InlineNotice,
   InnerScreen,
   OfflineNotice,
@@ -52,6 +53,7 @@ export function OpenYearScreen(): ReactElement {
     if (!(await opening.run(input)).ok) return;
     setAsking(false);
     showToast({ tone: 'success', title: t('entitlements.opening.done', years) });
+    goBack();
   }
 
   const footer = (

@@ -71,7 +71,13 @@ function UnitSearch({ outside, header, onPick }: UnitSearchProps): ReactElement 
         ruled
         list={list}
         header={q ? null : header}
-        empty={q ? <NoMatches /> : <EmptyState icon="domain" title={t('units.emptyTitle')} />}
+        empty={
+          q ? (
+            <NoMatches />
+          ) : (
+            <EmptyState icon="domain" title={t('units.emptyTitle')} message={t('units.emptyPicker')} />
+          )
+        }
         renderItem={({ id, name, parentName }) => (
           <RuledRow icon="domain" label={name} hint={parentName} onPress={() => onPick({ id, name })} />
         )}

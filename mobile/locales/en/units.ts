@@ -21,6 +21,7 @@ export const units = {
   unplaced: 'People without a unit',
   emptyTitle: 'No units yet',
   emptyMessage: 'Units such as Finance or the Ankara plant group people, and an approval step can apply to just one.',
+  emptyPicker: 'Units are optional. You can create them later, in Units on the Admin tab.',
   noSubUnits: 'No sub-units',
   moveEffect_one: '{{count, number}} person moves with it.',
   moveEffect_other: '{{count, number}} people move with it.',

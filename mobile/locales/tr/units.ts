@@ -25,6 +25,7 @@ export const units: Wording<typeof en.units> = {
   emptyTitle: 'Henüz birim yok',
   emptyMessage:
     'Finans veya Ankara Fabrikası gibi birimler çalışanları gruplar; onay adımları bir birime özel olabilir.',
+  emptyPicker: 'Birim zorunlu değildir. Daha sonra Yönetim sekmesindeki Birimler sayfasından oluşturabilirsiniz.',
   noSubUnits: 'Alt birim yok',
   moveEffect_one: 'Birimle birlikte {{count, number}} kişi taşınır.',
   moveEffect_other: 'Birimle birlikte {{count, number}} kişi taşınır.',
