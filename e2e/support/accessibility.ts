@@ -4,8 +4,6 @@ import { expect, type Page } from '@playwright/test';
 /** Fails on any serious or critical finding of axe, in the light scheme and in the dark. */
 export async function expectAccessible(page: Page) {
   const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
-  // A phone has no pointer resting on the control that was last tapped.
-  await page.mouse.move(0, 0);
   for (const colorScheme of wasDark ? (['light', 'dark'] as const) : (['dark', 'light'] as const)) {
     await page.emulateMedia({ colorScheme });
     // Colours fade from one scheme to the other, so a finding counts only if it stays.
