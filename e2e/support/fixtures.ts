@@ -4,10 +4,21 @@ import { fileURLToPath } from 'node:url';
 import { profileEndpoints, type Language } from '@hr-approval/core';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
-import { startTestServer, type Company, type Person, type TestServer } from '../../server/test/support';
+import {
+  startTestServer,
+  type Company,
+  type Person,
+  type TestServer,
+  type TestServerOptions,
+} from '../../server/test/support';
 import { completeSignIn } from './app';
 
 const webFolder = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+
+export function startAppServer(options?: TestServerOptions) {
+  if (!existsSync(`${webFolder}/index.html`)) throw new Error('Build the app first: npm run export:web -w mobile');
+  return startTestServer({ ...options, webFolder });
+}
 
 export interface PhoneOptions {
   /** The phone's language and, when signing in, the account's too. */
@@ -33,8 +44,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures & { companies: Company[] }, { server: TestServer }>({
   server: [
     async ({}, use) => {
-      if (!existsSync(`${webFolder}/index.html`)) throw new Error('Build the app first: npm run export:web -w mobile');
-      const server = await startTestServer({ webFolder });
+      const server = await startAppServer();
       await use(server);
       await server.close();
     },
