@@ -60,6 +60,8 @@ function dateOf(options: LoadOptions, field: 'startDate' | 'endDate'): RawBuilde
 }
 
 function draftingColumns({ subjectUserId }: NonNullable<LoadOptions['drafting']>): RawBuilder<unknown> {
+  // Not `coalesce`: under row-level security it would keep the look-up from using the index.
+  const subject = subjectUserId ? sql`${subjectUserId}::uuid` : sql`f.subject_user_id`;
   return sql`,
     array(
       with recursive path as (
@@ -68,7 +70,7 @@ function draftingColumns({ subjectUserId }: NonNullable<LoadOptions['drafting']>
         where u.parent_unit_id is not null)
       select id from path) as "unitPath",
     (select json_build_object('id', s.id, 'displayName', s.display_name) from users s
-      where s.id = coalesce(${subjectUserId ?? null}::uuid, f.subject_user_id) and s.active and r.id in (
+      where s.id = ${subject} and s.active and r.id in (
         with recursive above as (
           select s.manager_id as id
           union select (select manager_id from users where id = above.id) from above where above.id is not null)
