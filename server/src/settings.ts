@@ -9,6 +9,17 @@ function wholeNumber(min: number, max: number): z.ZodType<number> {
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 }
 
+const escapeHint = 'with any # / ? in its password written as %23 %2F %3F';
+
+/** An unescaped `#`, `/` or `?` ends the address inside its password. A socket's address has no host. */
+function isWholeAddress(text: string): boolean {
+  const address = text.replace('@/', '@localhost/');
+  if (!URL.canParse(address)) return false;
+  const { username, pathname, hash, search } = new URL(address);
+  const cutInPassword = !username && /^[^=]*@/.test(pathname + search);
+  return !hash && !cutInPassword;
+}
+
 const onOrOff = z.stringbool({ error: 'must be true or false' }).default(false);
 const logLevels = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
@@ -29,6 +40,7 @@ const settingsSchema = z
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+      .refine(isWholeAddress, `must be a valid address, ${escapeHint}`)
       .optional(),
     DATABASE_POOL_SIZE: wholeNumber(1, 1000).optional(),
     WORKERS: wholeNumber(1, 64).default(1),
@@ -44,6 +56,7 @@ const settingsSchema = z
     S3_SECRET_ACCESS_KEY: z.string().optional(),
     SMTP_URL: z
       .url({ protocol: /^smtps?$/, hostname: /./, error: 'must look like smtps://user:password@host:465' })
+      .refine(isWholeAddress, `must be a valid address, ${escapeHint}`)
       .optional(),
     MAIL_FROM: z
       .string()

@@ -116,9 +116,22 @@ describe('settings', () => {
     [{ BEHIND_PROXY: 'perhaps' }, 'BEHIND_PROXY must be true or false'],
     [{ TLS_CERT: 'cert.pem' }, 'TLS_KEY must be set'],
     [{ DATABASE_URL: 'mysql://db/hr' }, 'DATABASE_URL must look like'],
+    ...['a#b', 'a/b', 'a?b', '12#b', '12/b', '12?b'].flatMap((password) => [
+      [{ DATABASE_URL: `postgres://hr:${password}@db/hr` }, '%23 %2F %3F'],
+      [{ SMTP_URL: `smtps://hr:${password}@mail:465`, MAIL_FROM: 'hr@example.com' }, '%23 %2F %3F'],
+    ]),
     [{ PORT: '70000' }, 'PORT must be a whole number'],
   ])('refuses %o', (environment, message) => {
     expect(() => readSettings(environment)).toThrow(message);
+  });
+
+  it.each([
+    'postgres://hr:a%23b@db:5432/hr?sslmode=verify-full',
+    'postgres://hr:a b@c@db/hr',
+    'postgres://hr@/hr?host=/run/postgresql',
+    'postgres://db/hr?user=hr@example.com',
+  ])('accepts the database %s', (DATABASE_URL) => {
+    expect(readSettings({ DATABASE_URL })).toMatchObject({ DATABASE_URL });
   });
 
   it('listens on loopback by default, and treats an empty value as unset', () => {
