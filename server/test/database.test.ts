@@ -3,7 +3,6 @@ import { v7 as uuid } from 'uuid';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 
-import { deleteExpired } from '../src/auth/clean-up-queries';
 import { violatedConstraint } from '../src/db/errors';
 import { decodeCursor, encodeCursor, toPage } from '../src/db/paging';
 import { startTestServer, type TestServer } from './support';
@@ -140,7 +139,7 @@ it('cleans up what has expired, and only that', async () => {
   const keys = sql`insert into idempotency_keys values (${id}, 'old', '', now() - interval '25 hours'), (${id}, 'new', '', now())`;
   await transact(({ db }) => keys.execute(db));
 
-  await deleteExpired(server.database);
+  await server.runJob('expiredRecords');
 
   expect(await rows(sql`select user_id from oidc_records where org_id = ${id}`)).toEqual([
     { user_id: people.admin.id },

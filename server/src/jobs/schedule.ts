@@ -1,5 +1,5 @@
 import { removeOrphanedFiles } from '../attachments/orphan-service';
-import { deleteExpired } from '../auth/clean-up-queries';
+import { deleteExpired, deleteOldIdempotencyKeys } from '../auth/clean-up-queries';
 import { sendReminders } from '../forms/upkeep-service';
 import type { Job } from './runner';
 
@@ -18,6 +18,8 @@ export const schedule = {
   expiredRecords: {
     everyMs: hourMs,
     once: ({ database }) => deleteExpired(database),
+    forOrganisation: ({ database }, orgId) =>
+      database.inOrganisation({ orgId, mode: 'write' }, deleteOldIdempotencyKeys),
   },
   orphanedFiles: {
     everyMs: 24 * hourMs,
