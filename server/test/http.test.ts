@@ -177,6 +177,15 @@ it('logs JSON lines with no token, password, link, search or form content', asyn
   }
 });
 
+it('gives a made-up token no allowance of its own where no token is checked', async () => {
+  const limited = await startTestServer({ settings: { RATE_LIMIT: '2' } });
+  const statuses = [];
+  for (const token of ['a', 'b', 'c'])
+    statuses.push((await limited.withToken(token).fetch('/auth/tenant?code=NONE')).status);
+  await limited.close();
+  expect(statuses).toEqual([404, 404, 429]);
+});
+
 it('limits the rate for each sign-in, and at shutdown cuts streams but finishes requests', async () => {
   const limited = await startTestServer({ settings: { RATE_LIMIT: '3' } });
   const { people, transact } = await limited.company({ people: { ada: {} } });

@@ -123,6 +123,7 @@ export class Api {
       method: endpoint.method,
       url: endpoint.path,
       exposeHeadRoute: endpoint.access === 'public',
+      config: { checksToken: endpoint.access !== 'public' },
       handler: (request, reply) => handler(request, reply.header('cache-control', 'no-store')),
     });
   }
