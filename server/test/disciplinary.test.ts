@@ -1,4 +1,4 @@
-import { attachmentEndpoints, formEndpoints, peopleEndpoints } from '@hr-approval/core';
+import { attachmentEndpoints, formEndpoints, peopleEndpoints, profileEndpoints } from '@hr-approval/core';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { viewForm } from '../src/forms/decision-service';
@@ -147,6 +147,24 @@ test('a subject who is HR and an administrator learns nothing from any route unt
   expect((await tryDecision(subject, seen, 'approve')).status).toBe(403);
   expect(await noticeKindsOf(subject)).toEqual(['waiting', 'about_you']);
   expect((await subject.call(formEndpoints.list, { query: { all: '1', q: 'boss' } })).items).toEqual([]);
+});
+
+test('the subjects on offer are the whole subtree, found by any words of a name but not by login', async () => {
+  const { people } = await server.company({
+    people: {
+      boss: {},
+      lead: { name: 'Ayla Nur Işık', login: 'x1001', manager: 'boss' },
+      junior: { manager: 'lead' },
+      other: { name: 'Ayla Işık' },
+    },
+  });
+  const offered = async (query) => {
+    const { items } = await people.boss.call(profileEndpoints.colleagues, { query: { reports: '1', ...query } });
+    return items.map(({ displayName }) => displayName);
+  };
+  expect(await offered({})).toEqual(['Ayla Nur Işık', 'Junior']);
+  expect(await offered({ q: 'isik ayla' })).toEqual(['Ayla Nur Işık']);
+  expect(await offered({ q: 'x1001' })).toEqual([]);
 });
 
 test('accounts that the subject promotes or resets, and those that they promote in turn, are outsiders', async () => {

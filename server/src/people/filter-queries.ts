@@ -37,8 +37,14 @@ export function inSignInState({ now }: OrgScope, state: SignInState): RawBuilder
     and c.invitation_expires_at ${state === 'invited' ? sql`>` : sql`<=`} ${now})`;
 }
 
-function mentions(word: string): RawBuilder<boolean> {
-  return sql`(strpos(u.name_key, ${word}) > 0 or strpos(u.login_key, ${word}) > 0 or strpos(u.email_key, ${word}) > 0)`;
+/** Each word of the search is in one of the columns, in any order. */
+export function holdsWords(search: string | undefined, keyColumns: string[]): RawBuilder<boolean> {
+  const words = searchKey(search ?? '').match(/\S+/g) ?? [];
+  const found = words.map((word) => {
+    const places = keyColumns.map((column) => sql`strpos(${sql.ref(column)}, ${word}) > 0`);
+    return sql`(${sql.join(places, sql` or `)})`;
+  });
+  return sql`${sql.join([sql`true`, ...found], sql` and `)}`;
 }
 
 function couldManage(userIds: string[]): RawBuilder<boolean> {
@@ -47,10 +53,8 @@ function couldManage(userIds: string[]): RawBuilder<boolean> {
 }
 
 export function matchesFilter(scope: OrgScope, filter: PeopleFilter): RawBuilder<boolean> {
-  const words = searchKey(filter.q ?? '').match(/\S+/g) ?? [];
   const conditions = [
-    sql`true`,
-    ...words.map(mentions),
+    holdsWords(filter.q, ['u.name_key', 'u.login_key', 'u.email_key']),
     filter.status && (filter.status === 'active' ? sql`u.active` : sql`not u.active`),
     filter.unitId && sql`u.unit_id in ${unitSubtree(filter.unitId)}`,
     filter.managerId && sql`u.manager_id = ${filter.managerId}`,

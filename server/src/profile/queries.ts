@@ -1,14 +1,9 @@
-import {
-  type Colleague,
-  type Language,
-  type Me,
-  type NamedCalendar,
-  type PageQuery,
-  searchKey,
-} from '@hr-approval/core';
+import { type Colleague, type Language, type Me, type NamedCalendar, type PageQuery } from '@hr-approval/core';
 import { sql } from 'kysely';
 
 import type { OrgScope, Scope } from '../db/scope';
+import { holdsWords } from '../people/filter-queries';
+import { leadersUnder } from '../people/tree-queries';
 
 export async function loadProfile({ db, caller }: Scope): Promise<Me> {
   const { rows } = await sql<Me>`
@@ -54,17 +49,12 @@ export async function colleagueRows(
   search: ColleagueSearch,
   after?: [string, string],
 ): Promise<(Colleague & { sortKey: string })[]> {
-  const subtree = sql`id in (
-    with recursive below as (
-      select id from users where manager_id = ${caller.id}
-      union all select u.id from below join users u on u.manager_id = below.id)
-    select id from below)`;
   const { rows } = await sql<Colleague & { sortKey: string }>`
     select id, display_name as "displayName", sort_key as "sortKey", (select name from units where id = u.unit_id) as "unitName"
     from users u
     where active and id <> all(${search.except ?? []}::uuid[])
-      ${search.reports ? sql`and ${subtree}` : sql``}
-      ${search.q ? sql`and strpos(name_key, ${searchKey(search.q)}) > 0` : sql``}
+      ${search.reports ? sql`and manager_id in ${leadersUnder([caller.id])}` : sql``}
+      and ${holdsWords(search.q, ['u.name_key'])}
       ${after ? sql`and (sort_key, id) > (${after[0]}, ${after[1]}::uuid)` : sql``}
     order by sort_key, id limit ${search.limit + 1}`.execute(db);
   return rows;
