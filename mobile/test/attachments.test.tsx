@@ -250,6 +250,19 @@ describe('opening', () => {
     expect(mockDisk.size).toBe(0);
   });
 
+  it('keeps the menu under the share sheet until that has closed', async () => {
+    const shareSheet = { close() {} };
+    jest.mocked(shareAsync).mockReturnValueOnce(new Promise((resolve) => (shareSheet.close = resolve)));
+    showList(stored);
+    await press(`Options for ${report.name}`);
+    await press('Open');
+    await requests[0].answer(200, 'bytes');
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+    expect(screen.queryByRole('button', { name: 'Open' })).not.toBeNull();
+    await act(async () => shareSheet.close());
+    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
+
   it('drops a download that arrives after sign-out', async () => {
     showList(stored);
     await press(`Open ${report.name}`);

@@ -33,13 +33,16 @@ function AttachmentRow({ attachment, deletable }: { attachment: Attachment; dele
     kilobytes < 1000 ? `${kilobytes} KB` : `${format.number(Math.round((kilobytes / kilobyte) * 10) / 10)} MB`;
 
   async function open(): Promise<void> {
-    setMenuOpen(false);
+    if (opening) return;
+    // iOS shows its share sheet on whatever is on top, and drops it without a word if that is closing.
+    if (isViewable(attachment)) setMenuOpen(false);
     setOpening(true);
     await copyOfAttachment(attachment)
       .then((copy) => (isViewable(attachment) ? setPhoto(copy) : handOver(copy)))
       .catch((cause: unknown) =>
         showToast({ tone: 'danger', title: t('attachments.openFailed'), detail: problemText(asFailure(cause)) }),
       );
+    setMenuOpen(false);
     setOpening(false);
   }
 
