@@ -26,7 +26,23 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
-  forbid(['core/src/**'], { regex: '^(?!\\.|zod$|date-fns/)', message: 'core is pure: no I/O and no framework.' }),
+  {
+    files: ['core/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'core has no clock: take the time as an argument.',
+        },
+      ],
+    },
+  },
+  forbid(['core/src/**'], notServer, notMobile, {
+    regex: '^(?!\\.|zod$|date-fns/)',
+    message: 'core is pure: no I/O and no framework.',
+  }),
   forbid(['server/src/**'], notMobile),
   forbid(['server/src/**/*routes.ts'], notMobile, {
     regex: '^kysely$|queries$',

@@ -1,14 +1,12 @@
-import { yearSchema } from '@hr-approval/core';
+import { yearOf, yearSchema } from '@hr-approval/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { useMe } from './use-me';
+import { useToday } from './use-today';
 
 /** The current year where the organisation is, which on New Year's Eve may not be the phone's. */
 export function useThisYear(): number {
-  const { timezone } = useMe().organisation;
-  const [now] = useState(() => new Date());
-  return Number(new Intl.DateTimeFormat('en', { timeZone: timezone, year: 'numeric' }).format(now));
+  return yearOf(useToday());
 }
 
 /** A year to show, which starts as the link's `year` or else the current one. */

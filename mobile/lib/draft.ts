@@ -26,7 +26,7 @@ export interface Draft {
   unanswered: DraftValues | null;
 }
 
-export const fieldsOfKind: Record<FormKind, DraftField[]> = {
+const fieldsOfKind: Record<FormKind, DraftField[]> = {
   leave: ['leaveType', 'startDate', 'endDate', 'halfDay', 'reason'],
   disciplinary: ['subject', 'incidentDate', 'category', 'description'],
 };

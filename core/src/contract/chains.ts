@@ -55,7 +55,6 @@ export const sampleLeaveSchema = z.object({
 export type SampleLeave = z.infer<typeof sampleLeaveSchema>;
 
 export const conditionNames = stepConditionSchema.keyof().options;
-export type ConditionName = (typeof conditionNames)[number];
 
 export const triedStepSchema = z.object({
   /** The step's place in the chain that was sent. Null for an HR step that had to be added. */

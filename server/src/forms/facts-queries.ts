@@ -50,7 +50,7 @@ interface FactsRow {
 
 type RecordsRow = { [K in keyof FormRecords]?: FormRecords[K] | null };
 
-export function instantText(column: string): RawBuilder<string> {
+function instantText(column: string): RawBuilder<string> {
   return sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 }
 

@@ -4,7 +4,7 @@ import { importFailed } from './failure';
 import { titleRowLimit } from './table';
 
 /** Case, accents, spaces, punctuation and a note in brackets are ignored. */
-export function headingKey(heading: string): string {
+function headingKey(heading: string): string {
   return searchKey(heading.slice(0, 300))
     .replace(/\([^()]*\)/g, '')
     .replace(/[^\p{L}\p{N}]/gu, '');
