@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/components/chart/team-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('TeamScreen');

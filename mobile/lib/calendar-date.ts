@@ -11,7 +11,16 @@ export function fromLocalDate(date: Date): CalendarDate {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
+// Making a formatter costs far more than using one.
+const dayFormats: Record<string, Intl.DateTimeFormat> = {};
+
 export function todayIn(timeZone: string): CalendarDate {
   // Swedish writes dates as YYYY-MM-DD.
-  return new Intl.DateTimeFormat('sv-SE', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }).format();
+  dayFormats[timeZone] ??= new Intl.DateTimeFormat('sv-SE', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  return dayFormats[timeZone].format();
 }

@@ -1,1 +1,3 @@
-export { AdminHome as default } from '@/components/admin/admin-home';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('AdminHome');

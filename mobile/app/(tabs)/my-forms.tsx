@@ -1,1 +1,3 @@
-export { MyFormsScreen as default } from '@/components/my-forms/my-forms-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('MyFormsScreen');

@@ -1,1 +1,3 @@
-export { NotificationHistory as default } from '@/components/notifications/notification-history';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('NotificationHistory');

@@ -1,1 +1,3 @@
-export { OwnProfile as default } from '@/components/profile/own-profile';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('OwnProfile');

@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '@/components/audit/audit-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('AuditScreen');

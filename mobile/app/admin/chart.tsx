@@ -1,1 +1,3 @@
-export { ChartScreen as default } from '@/components/chart/chart-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('ChartScreen');

@@ -1,1 +1,3 @@
-export { AllFormsScreen as default } from '@/components/admin/all-forms-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('AllFormsScreen');

@@ -1,1 +1,3 @@
-export { HolidaysScreen as default } from '@/components/calendar/holidays-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('HolidaysScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/import/import-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('ImportScreen');

@@ -1,1 +1,3 @@
-export { OpenYearScreen as default } from '@/components/entitlements/open-year-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('OpenYearScreen');

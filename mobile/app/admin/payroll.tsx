@@ -1,1 +1,3 @@
-export { PayrollScreen as default } from '@/components/payroll/payroll-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('PayrollScreen');

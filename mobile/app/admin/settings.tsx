@@ -1,1 +1,3 @@
-export { WorkWeekScreen as default } from '@/components/calendar/settings-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('WorkWeekScreen');

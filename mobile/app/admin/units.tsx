@@ -1,1 +1,3 @@
-export { UnitsScreen as default } from '@/components/units/units-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('UnitsScreen');

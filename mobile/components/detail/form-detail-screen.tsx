@@ -1,14 +1,14 @@
 import { formEndpoints, type DateRange, type FormView, type LeaveData } from '@hr-approval/core';
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttachmentList } from '@/components/attachments/attachment-list';
 import type { FormSheetProps, SheetAction } from '@/components/decisions/action-sheet';
 import { CorrectionSheet } from '@/components/decisions/correction-sheet';
 import { DecisionSheet } from '@/components/decisions/decision-sheet';
 import { NewsNotice } from '@/components/decisions/news-notice';
 import { ReassignSheet } from '@/components/decisions/reassign-sheet';
+import { laterScreens } from '@/components/shell/deferred-parts';
 import { Timeline } from '@/components/timeline/timeline';
 import { Button, EmptyState, FailureNotice, InnerScreen, ResourceState, Section } from '@/components/ui';
 import { useMe } from '@/hooks/use-me';
@@ -25,6 +25,8 @@ import { FormFields } from './form-fields';
 import { FormHeading } from './form-heading';
 import { FormNotices } from './form-notices';
 import { TeamStrip } from './team-strip';
+
+const AttachmentList = laterScreens.component('AttachmentList');
 
 function datedLeave(form: KnownForm): (LeaveData & DateRange) | null {
   if (form.kind !== 'leave') return null;
@@ -106,6 +108,8 @@ function FormBody({ open }: { open: OpenForm }): ReactElement {
   const online = useOnline();
   const myId = useMe().id;
   const { form, view, error } = open;
+  // What lies below the fold does not hold up the first frame.
+  const drawsRest = useDeferredValue(true, false);
   // A link with a malformed id is refused as invalid, and leads nowhere either.
   if (open.gone || error?.code === 'invalid') {
     return (
@@ -130,13 +134,13 @@ function FormBody({ open }: { open: OpenForm }): ReactElement {
       {view?.balances.map((effect) => (
         <BalanceCard key={effect.year} effect={effect} />
       ))}
-      {view && leave && seesTeam && <TeamStrip leave={leave} absences={view.teamAbsences} />}
-      {view && view.attachments.length > 0 && (
+      {drawsRest && view && leave && seesTeam && <TeamStrip leave={leave} absences={view.teamAbsences} />}
+      {drawsRest && view && view.attachments.length > 0 && (
         <Section title={t('attachments.title')}>
           <AttachmentList form={view} />
         </Section>
       )}
-      {view && view.timeline.length > 0 && <Timeline view={view} />}
+      {drawsRest && view && view.timeline.length > 0 && <Timeline view={view} />}
     </>
   );
 }

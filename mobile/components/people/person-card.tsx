@@ -20,6 +20,7 @@ export function PersonCard({ person, checked, onPress }: PersonCardProps): React
   const selecting = checked !== undefined;
   return (
     <Card
+      testID="person-row"
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={checked}
       selected={checked}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { column, space } from '@/constants/theme';
@@ -24,6 +24,13 @@ interface PagedListProps<Item> {
 
 const idOf = (item: unknown): string => String((item as { id: unknown }).id);
 
+type CellProps<Item> = Pick<PagedListProps<Item>, 'renderItem' | 'ruled'> & { item: Item; index: number };
+
+/** The list asks for every mounted row again whenever it mounts one more. */
+const Cell = memo(function Cell({ item, index, renderItem, ruled }: CellProps<unknown>): ReactElement {
+  return ruled ? renderItem(item, index) : <View style={styles.spaced}>{renderItem(item, index)}</View>;
+});
+
 export function PagedList<Item>({ list, renderItem, empty, header, keyOf, ruled }: PagedListProps<Item>): ReactElement {
   const online = useOnline();
   const refreshControl = usePullToRefresh(list.refresh);
@@ -34,7 +41,7 @@ export function PagedList<Item>({ list, renderItem, empty, header, keyOf, ruled 
     <FlatList
       data={list.items}
       keyExtractor={keyOf ?? idOf}
-      renderItem={({ item, index }) => <View style={!ruled && styles.spaced}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => <Cell item={item} index={index} renderItem={renderItem} ruled={ruled} />}
       ListHeaderComponent={
         header || staleError ? (
           <View style={styles.header}>
@@ -56,8 +63,8 @@ export function PagedList<Item>({ list, renderItem, empty, header, keyOf, ruled 
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       initialNumToRender={8}
-      maxToRenderPerBatch={4}
-      windowSize={7}
+      maxToRenderPerBatch={2}
+      windowSize={5}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

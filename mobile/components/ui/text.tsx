@@ -1,10 +1,17 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { typeScale, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-const weights = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
+// In a browser, styles from a sheet are compiled once, and plain objects at every render.
+const variants = StyleSheet.create(typeScale);
+const weights = StyleSheet.create({
+  regular: { fontWeight: '400' },
+  medium: { fontWeight: '500' },
+  semibold: { fontWeight: '600' },
+  bold: { fontWeight: '700' },
+});
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -19,9 +26,9 @@ export function Text({ variant = 'body', color = 'text', weight, centered, style
     <NativeText
       {...rest}
       style={[
-        typeScale[variant],
+        variants[variant],
         { color: colors[color] },
-        weight && { fontWeight: weights[weight] },
+        weight && weights[weight],
         centered && { textAlign: 'center' },
         style,
       ]}

@@ -1,1 +1,3 @@
-export { ChainEditorScreen as default } from '@/components/chains/chain-editor-screen';
+import { chainEditor } from '@/components/shell/deferred-parts';
+
+export default chainEditor.component('ChainEditorScreen');

@@ -1,1 +1,3 @@
-export { FormTypesScreen as default } from '@/components/chains/form-types-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('FormTypesScreen');

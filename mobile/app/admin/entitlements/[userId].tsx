@@ -1,1 +1,3 @@
-export { PersonEntitlementsScreen as default } from '@/components/entitlements/person-entitlements-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('PersonEntitlementsScreen');

@@ -1,1 +1,3 @@
-export { EntitlementsScreen as default } from '@/components/entitlements/entitlements-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('EntitlementsScreen');

@@ -1,1 +1,3 @@
-export { PeopleScreen as default } from '@/components/people/people-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('PeopleScreen');

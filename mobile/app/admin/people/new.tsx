@@ -1,1 +1,3 @@
-export { NewPersonScreen as default } from '@/components/people/new-person-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('NewPersonScreen');

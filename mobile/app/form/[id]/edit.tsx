@@ -1,1 +1,3 @@
-export { EditFormScreen as default } from '@/components/editor/editor-routes';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('EditFormScreen');

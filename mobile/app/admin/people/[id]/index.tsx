@@ -1,1 +1,3 @@
-export { PersonScreen as default } from '@/components/people/person-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('PersonScreen');

@@ -1,1 +1,3 @@
-export { OffboardingScreen as default } from '@/components/people/offboarding-screen';
+import { laterScreens } from '@/components/shell/deferred-parts';
+
+export default laterScreens.component('OffboardingScreen');
