@@ -15,7 +15,7 @@ export function samplePdf(sizeBytes = 100) {
   return Buffer.concat([Buffer.from('%PDF-1.4\n')], sizeBytes);
 }
 
-export function fileForm(bytes: Uint8Array | string, name: string, fields: Record<string, string> = {}) {
+export function fileForm(bytes: Uint8Array<ArrayBuffer> | string, name: string, fields: Record<string, string> = {}) {
   const form = new FormData();
   form.append('file', new Blob([bytes]), name);
   for (const [field, value] of Object.entries(fields)) form.append(field, value);
