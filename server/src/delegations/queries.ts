@@ -32,8 +32,7 @@ export async function uncoveredLeaveOf(
     select f.id as "formId", f.start_date as "startDate", f.end_date as "endDate" from forms f
     where f.requester_id = ${userId} and f.status = 'approved' and f.start_date is not null and f.end_date >= ${today}
       and not exists (select from delegations d where d.user_id = ${userId} and d.start_date <= f.end_date and d.end_date >= f.start_date)
-      and (exists (select from users where manager_id = ${userId} and active)
-        or exists (select from users where id = ${userId} and roles && '{approver,hr,admin}')
+      and (exists (select from users where id = ${userId} and (team_size > 0 or roles && '{approver,hr,admin}'))
         or exists (select from form_types where steps @> jsonb_build_array(jsonb_build_object('userId', ${userId}::uuid))))
     order by f.start_date`.execute(db);
   return rows;

@@ -7,7 +7,7 @@ export async function startableTypes({ db, caller }: Scope): Promise<FormType[]>
   const { rows } = await sql<FormType>`
     select id, kind, name, active from form_types
     where active and (kind = 'leave' or ${caller.roles.includes('approver')}::boolean
-      or exists (select from users where manager_id = ${caller.id} and active))
+      or (select team_size > 0 from users where id = ${caller.id}))
     order by kind desc`.execute(db);
   return rows;
 }

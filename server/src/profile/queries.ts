@@ -9,7 +9,7 @@ export async function loadProfile({ db, caller }: Scope): Promise<Me> {
   const { rows } = await sql<Me>`
     select u.id, u.org_id as "orgId", u.display_name as "displayName", u.login, u.unit_id as "unitId",
       u.manager_id as "managerId", u.roles, u.locale, u.active,
-      exists (select from users where manager_id = u.id and active) as "hasReports",
+      u.team_size > 0 as "hasReports",
       (select json_build_object('id', id, 'code', code, 'name', name, 'timezone', timezone) from organisations where id = u.org_id) as organisation,
       (select json_build_object('id', id, 'name', name) from units where id = u.unit_id) as unit,
       (select json_build_object('id', id, 'displayName', display_name) from users where id = u.manager_id) as manager,

@@ -100,8 +100,8 @@ export async function startTestServer({
     runJob: (name) => running.jobs.run(name),
     setClock,
     async close() {
+      // This ends the client's connections too, after any reply that is still on its way.
       await running.close();
-      await fetch.close();
       await ownDatabase?.drop();
       await rm(dataDir, { recursive: true, force: true });
     },
