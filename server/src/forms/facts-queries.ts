@@ -103,11 +103,11 @@ function factColumns(scope: OrgScope, options: LoadOptions): RawBuilder<unknown>
         (select (select json_build_object('id', id, 'displayName', display_name, 'active', active) from users where id = d.delegate_id)
           from delegations d
           where d.user_id = p.id and d.end_date >= ${scope.today} and d.start_date <= ${scope.today}) as delegate
-      from users p
-      where id = any(
-        array[r.manager_id, (select manager_id from users where id = r.manager_id)] || f.approver_ids || ${options.people ?? []}::uuid[]
-        || array(select (step->>'userId')::uuid from jsonb_array_elements(f.steps || t.steps) step)
-        || array(select id from users where active and roles && '{hr,admin}'))
+      from (select distinct unnest(
+          array[r.manager_id, (select manager_id from users where id = r.manager_id)] || f.approver_ids || ${options.people ?? []}::uuid[]
+          || array(select (step->>'userId')::uuid from jsonb_array_elements(f.steps || t.steps) step)
+          || array(select id from users where active and roles && '{hr,admin}')) as wanted) ids,
+        lateral (select id, display_name, active, roles, manager_id, sort_key from users where id = wanted offset 0) p
       order by sort_key) p) as people,
     (select json_agg(json_build_object('date', date, 'halfDay', half_day)) from holidays
       where date between least(${start}, ${scope.today}::date) and greatest(${end}, ${scope.today}::date + ${sql.lit(lookAheadDays)})) as holidays,
