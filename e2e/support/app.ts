@@ -34,12 +34,9 @@ export function shown(page: Page, text: string | RegExp) {
 
 export async function setOffline(page: Page, offline: boolean) {
   // The app fetches its other screens just after it opens.
-  await page.waitForFunction(() => {
-    const fetched = performance.getEntriesByType('resource').map(({ name }) => name);
-    return ['edit', 'new', 'my-forms', 'profile', 'sign-in'].every((screen) =>
-      fetched.some((url) => url.includes(`/${screen}-`)),
-    );
-  });
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('/later-screens-')),
+  );
   await page.context().setOffline(offline);
   await expect(page.getByTestId('offline-banner')).toBeVisible({ visible: offline });
 }
