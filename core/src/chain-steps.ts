@@ -2,7 +2,7 @@ import { type FormKind, leaveTypes } from './contract/common';
 import type { FieldProblem } from './contract/problems';
 import type { StepCondition, StepRule } from './contract/steps';
 
-export type TidyStep = { [Field in keyof StepRule]-?: Exclude<StepRule[Field], undefined> };
+type TidyStep = { [Field in keyof StepRule]-?: Exclude<StepRule[Field], undefined> };
 
 function tidyCondition({ leaveTypes: chosen, minDays, unitId }: StepCondition): StepCondition | null {
   const when = {

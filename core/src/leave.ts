@@ -11,7 +11,7 @@ import {
 import type { LeaveType } from './contract/common';
 import { formLimits, type LeaveDraft, type LeaveRequest } from './contract/form-data';
 import type { BalanceEffect } from './contract/forms';
-import { invalidField, problemOf, Refusal } from './contract/problems';
+import { fieldRefusal, invalidField, problemOf, Refusal } from './contract/problems';
 import type { YearBalance } from './contract/profile';
 
 /** Pending or approved leave, which holds its dates against other requests. */
@@ -27,22 +27,14 @@ export interface LeaveFacts {
   otherLeave: HeldLeave[];
 }
 
-function refuseField(
-  code: 'end_before_start' | 'half_day_range' | 'no_working_days',
-  field: string,
-  message: string,
-): never {
-  throw new Refusal(code, message, { fields: [{ field, message }] });
-}
-
 export function checkDateOrder({ startDate, endDate }: DateRange): void {
-  if (endDate < startDate) refuseField('end_before_start', 'endDate', 'The end date is before the start date.');
+  if (endDate < startDate) throw fieldRefusal('end_before_start', 'endDate', 'The end date is before the start date.');
 }
 
 export function checkLeaveDates(request: DateRange & { halfDay: boolean }): void {
   checkDateOrder(request);
   if (request.halfDay && request.startDate !== request.endDate) {
-    refuseField('half_day_range', 'halfDay', 'A half day must start and end on the same date.');
+    throw fieldRefusal('half_day_range', 'halfDay', 'A half day must start and end on the same date.');
   }
   if (daysBetween(request.startDate, request.endDate) >= formLimits.leaveSpanDays) {
     throw invalidField('endDate', `One request may span at most ${formLimits.leaveSpanDays} days.`);
@@ -50,7 +42,7 @@ export function checkLeaveDates(request: DateRange & { halfDay: boolean }): void
 }
 
 export function checkSomeDayCounts(charges: Charges): void {
-  if (totalDays(charges) === 0) refuseField('no_working_days', 'endDate', 'These dates hold no working day.');
+  if (totalDays(charges) === 0) throw fieldRefusal('no_working_days', 'endDate', 'These dates hold no working day.');
 }
 
 export function remainingDays(balances: YearBalance[], year: number): number | null {

@@ -20,7 +20,7 @@ export function startAppServer(options?: TestServerOptions) {
   return startTestServer({ ...options, webFolder });
 }
 
-export interface PhoneOptions {
+interface PhoneOptions {
   /** The phone's language and, when signing in, the account's too. */
   language?: Language;
   scheme?: 'light' | 'dark';

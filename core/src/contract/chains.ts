@@ -27,7 +27,7 @@ export const namedStepSchema = z.object({
 });
 export type NamedStep = z.infer<typeof namedStepSchema>;
 
-export const chainSchema = z.object({
+const chainSchema = z.object({
   formTypeId: idSchema,
   kind: z.enum(formKinds),
   name: z.string(),
@@ -42,7 +42,7 @@ export const chainSchema = z.object({
 export type Chain = z.infer<typeof chainSchema>;
 
 /** Names are as they were when the version was saved. */
-export const chainVersionSchema = chainSchema.pick({ version: true, savedAt: true, savedBy: true }).extend({
+const chainVersionSchema = chainSchema.pick({ version: true, savedAt: true, savedBy: true }).extend({
   steps: z.array(namedStepSchema),
   previousSteps: z.array(namedStepSchema).nullable(),
 });
@@ -56,7 +56,7 @@ export type SampleLeave = z.infer<typeof sampleLeaveSchema>;
 
 export const conditionNames = stepConditionSchema.keyof().options;
 
-export const triedStepSchema = z.object({
+const triedStepSchema = z.object({
   /** The step's place in the chain that was sent. Null for an HR step that had to be added. */
   position: z.int().nullable(),
   /** The conditions that the request does not meet, in which case `planned` is null. */
@@ -69,7 +69,7 @@ export type TriedStep = z.infer<typeof triedStepSchema>;
 export const routeOutcomes = ['clean', 'skips', 'fallback', 'twice', 'nobody'] as const;
 export type RouteOutcome = (typeof routeOutcomes)[number];
 
-export const simulationSchema = z.object({
+const simulationSchema = z.object({
   /** Active people who may start this form. */
   people: z.int(),
   outcomes: z.record(z.enum(routeOutcomes), z.int()),
@@ -82,7 +82,7 @@ export const simulationSchema = z.object({
 });
 export type Simulation = z.infer<typeof simulationSchema>;
 
-export const simulatedPersonSchema = personRefSchema.extend({
+const simulatedPersonSchema = personRefSchema.extend({
   unitName: z.string().nullable(),
   /** A request with this outcome. Null when every request has it. */
   example: sampleLeaveSchema.nullable(),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema, idParams, idSchema, pageOf, personRefSchema } from './common';
 import { defineEndpoints } from './endpoint';
 
-export const delegationSchema = z.object({
+const delegationSchema = z.object({
   id: idSchema,
   user: personRefSchema,
   delegate: personRefSchema,

@@ -9,7 +9,7 @@ export const maxEntitledDays = 999;
 export const entitledDaysSchema = z.number().min(0).max(maxEntitledDays).multipleOf(0.5);
 
 /** `annualEntitled` is `base + carriedIn - carriedOut`. */
-export const entitlementSchema = balanceSchema.extend({
+const entitlementSchema = balanceSchema.extend({
   base: z.number(),
   carriedIn: z.number(),
   carriedOut: z.number(),
@@ -26,7 +26,7 @@ const openingBody = z.object({
 });
 export type OpeningOptions = z.infer<typeof openingBody>;
 
-export const yearOpeningSchema = z.object({
+const yearOpeningSchema = z.object({
   /** Active people who get the old year's base, who have a figure already, and who have none in either year. */
   copied: z.int(),
   alreadySet: z.int(),

@@ -6,7 +6,7 @@ export const incidentCategories = ['attendance', 'conduct', 'safety', 'other'] a
 export const formLimits = { reason: 500, descriptionMin: 20, description: 2000, comment: 2000, leaveSpanDays: 731 };
 
 /** A draft may be unfinished; `leaveRequestSchema` is what submitting needs. */
-export const leaveDraftSchema = z.object({
+const leaveDraftSchema = z.object({
   leaveType: z.enum(leaveTypes).default('annual'),
   startDate: calendarDateSchema.nullable().default(null),
   endDate: calendarDateSchema.nullable().default(null),
@@ -21,10 +21,10 @@ export const leaveRequestSchema = leaveDraftSchema.extend({
 });
 export type LeaveRequest = z.infer<typeof leaveRequestSchema>;
 
-export const leaveDataSchema = leaveDraftSchema.extend({ workingDays: z.number() });
+const leaveDataSchema = leaveDraftSchema.extend({ workingDays: z.number() });
 export type LeaveData = z.infer<typeof leaveDataSchema>;
 
-export const disciplinaryDataSchema = z.object({
+const disciplinaryDataSchema = z.object({
   incidentDate: calendarDateSchema.nullable().default(null),
   category: z.enum(incidentCategories).default('other'),
   description: textUpTo(formLimits.description).default(''),

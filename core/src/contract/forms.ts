@@ -16,16 +16,17 @@ import {
 import { defineEndpoints } from './endpoint';
 import { formContentSchema, formInputSchema, formLimits } from './form-data';
 import { problemSchema } from './problems';
+import { colleagueSchema } from './profile';
 import { plannedStepSchema } from './steps';
 import { correctionKinds, decisionActions, timelineEntrySchema } from './timeline';
 
 export const formStatuses = ['draft', 'pending', 'approved', 'rejected', 'returned', 'withdrawn'] as const;
 export type FormStatus = (typeof formStatuses)[number];
 
-export const formActions = [...decisionActions, 'edit', 'delete', 'attach', 'reassign', 'correct'] as const;
+const formActions = [...decisionActions, 'edit', 'delete', 'attach', 'reassign', 'correct'] as const;
 export type FormAction = (typeof formActions)[number];
 
-export const formFlags = [
+const formFlags = [
   /** Started before it was submitted. */
   'backdated',
   /** The balance cannot cover it now, or not together with the requester's other pending leave. */
@@ -80,7 +81,7 @@ const formHeaderSchema = z.object({
 export type FormHeader = z.infer<typeof formHeaderSchema>;
 
 /** Rows leave the free text (`reason`, `description`) empty. */
-export const formRowSchema = formHeaderSchema
+const formRowSchema = formHeaderSchema
   .extend({
     /** Inbox only: annual days left if this is approved, and how many of the team are away during it. */
     balanceAfter: z.number().nullable(),
@@ -91,7 +92,7 @@ export const formRowSchema = formHeaderSchema
   .and(formContentSchema);
 export type FormRow = z.infer<typeof formRowSchema>;
 
-export const balanceEffectSchema = z.object({
+const balanceEffectSchema = z.object({
   year: z.int(),
   days: z.number(),
   /** Null when the year has no entitlement. */
@@ -102,7 +103,7 @@ export const balanceEffectSchema = z.object({
 });
 export type BalanceEffect = z.infer<typeof balanceEffectSchema>;
 
-export const absenceSchema = z.object({
+const absenceSchema = z.object({
   userId: idSchema,
   displayName: z.string(),
   startDate: calendarDateSchema,
@@ -111,7 +112,7 @@ export const absenceSchema = z.object({
 });
 export type Absence = z.infer<typeof absenceSchema>;
 
-export const formViewSchema = formHeaderSchema
+const formViewSchema = formHeaderSchema
   .extend({
     /** The subject's view: date, category, description and outcome only. */
     limited: z.boolean(),
@@ -130,7 +131,7 @@ export const formViewSchema = formHeaderSchema
   .and(formContentSchema);
 export type FormView = z.infer<typeof formViewSchema>;
 
-export const formTypeSchema = z.object({
+const formTypeSchema = z.object({
   id: idSchema,
   kind: z.enum(formKinds),
   name: z.string(),
@@ -138,7 +139,7 @@ export const formTypeSchema = z.object({
 });
 export type FormType = z.infer<typeof formTypeSchema>;
 
-export const formPreviewSchema = z.object({
+const formPreviewSchema = z.object({
   workingDays: z.number(),
   balances: z.array(balanceEffectSchema),
   steps: z.array(plannedStepSchema),
@@ -166,7 +167,7 @@ const draftBody = z.object({ subjectUserId: idSchema.nullish(), data: formInputS
 const decisionBody = z.object({ action: z.enum(decisionActions), comment: commentSchema, version: versionSchema });
 
 export const bulkLimit = 100;
-export const bulkResultSchema = z.object({
+const bulkResultSchema = z.object({
   formId: idSchema,
   ok: z.boolean(),
   /** The HTTP status that this decision would have had by itself. */
@@ -274,7 +275,7 @@ export const formEndpoints = defineEndpoints({
     access: 'admin',
     params: idParams,
     query: searchQuery,
-    response: pageOf(personRefSchema.extend({ unitName: z.string().nullable() })),
+    response: pageOf(colleagueSchema),
   },
   reassign: {
     method: 'POST',

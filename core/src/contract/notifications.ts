@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema, pageOf, pageQuery, textUpTo } from './common';
 import { defineEndpoints } from './endpoint';
 
-export const notificationKinds = [
+const notificationKinds = [
   'waiting',
   'reminder',
   'approved',
@@ -18,7 +18,7 @@ export const notificationKinds = [
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: idSchema,
   userId: idSchema,
   formId: idSchema.nullable(),

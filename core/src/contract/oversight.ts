@@ -9,7 +9,7 @@ export const attentionKinds = attentionSchema.options;
 export type AttentionKind = (typeof attentionKinds)[number];
 
 /** Everything about forms counts only those that the reader may read. */
-export const overviewSchema = z.object({
+const overviewSchema = z.object({
   /** The current year in the organisation's time zone. */
   year: z.int(),
   /** False until a form has been submitted: the organisation is still being set up. */
@@ -34,7 +34,7 @@ export type Overview = z.infer<typeof overviewSchema>;
 
 const auditFactsSchema = z.record(z.string(), z.unknown()).nullable();
 
-export const auditRecordSchema = z.object({
+const auditRecordSchema = z.object({
   id: idSchema,
   at: instantSchema,
   /** Null when the command line or a job acted. */

@@ -28,7 +28,7 @@ export const importColumnsSchema = z.partialRecord(z.enum(importFields), z.strin
 export type ImportColumns = z.infer<typeof importColumnsSchema>;
 
 /** Why one row cannot be imported. */
-export const badRowCodes = [
+const badRowCodes = [
   'extra_cells',
   'spreadsheet_error',
   'login_missing',
@@ -80,7 +80,7 @@ export type ImportedChange = z.infer<typeof personChangeSchema>;
 const layoutSchema = z.object({ headings: z.array(z.string()), columns: importColumnsSchema });
 export type ImportLayout = z.infer<typeof layoutSchema>;
 
-export const importReportSchema = layoutSchema.extend({
+const importReportSchema = layoutSchema.extend({
   dryRun: z.boolean(),
   /** The worksheet that was read, when the workbook has several. */
   sheet: z.string().nullable(),
@@ -103,7 +103,7 @@ export const importReportSchema = layoutSchema.extend({
 export type ImportReport = z.infer<typeof importReportSchema>;
 
 /** Why a file as a whole is refused. */
-export const importFailureReasons = [
+const importFailureReasons = [
   'not_utf8',
   'unreadable',
   'bad_quotes',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Every error code, with its HTTP status. The app has a sentence for each. */
-export const problemStatuses = {
+const problemStatuses = {
   unauthenticated: 401,
   not_allowed: 403,
   not_found: 404,
@@ -58,7 +58,7 @@ export const problemSchema = z.object({
 });
 export type Problem = z.infer<typeof problemSchema>;
 
-/** A rule said no. The server sends it as a problem; the app shows it beside the field. */
+/** A rule said no. The server sends it as a problem, which the app translates by its code. */
 export class Refusal extends Error {
   readonly problem: Problem;
 
@@ -66,6 +66,11 @@ export class Refusal extends Error {
     super(detail);
     this.problem = { status: problemStatuses[code], code, detail, ...extra };
   }
+}
+
+/** A refusal that the app shows beside one field. */
+export function fieldRefusal(code: ProblemCode, field: string, message: string, params?: Problem['params']): Refusal {
+  return new Refusal(code, message, { fields: [{ field, message }], ...(params && { params }) });
 }
 
 export function invalidFields(fields: FieldProblem[]): Refusal {

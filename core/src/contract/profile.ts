@@ -15,7 +15,7 @@ import { defineEndpoints } from './endpoint';
 export const balanceSchema = z.object({ year: z.int(), annualEntitled: z.number(), annualUsed: z.number() });
 export type YearBalance = z.infer<typeof balanceSchema>;
 
-export const meSchema = z.object({
+const meSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   displayName: z.string(),
@@ -34,7 +34,7 @@ export const meSchema = z.object({
 });
 export type Me = z.infer<typeof meSchema>;
 
-export const workCalendarSchema = z.object({
+const workCalendarSchema = z.object({
   /** 1 is Monday and 7 is Sunday. */
   countedWeekdays: z.array(z.int().min(1).max(7)),
   holidays: z.array(z.object({ date: calendarDateSchema, name: z.string(), halfDay: z.boolean() })),
@@ -42,7 +42,7 @@ export const workCalendarSchema = z.object({
 
 export type NamedCalendar = z.infer<typeof workCalendarSchema>;
 
-export const countsSchema = z.object({
+const countsSchema = z.object({
   inbox: z.object({ leave: z.int(), disciplinary: z.int() }),
   unreadNotifications: z.int(),
 });

@@ -10,7 +10,7 @@ export const oidcClients = {
 export const oidcScopes = ['openid', 'offline_access'];
 export const oidcPaths = { token: '/auth/token', revocation: '/auth/revoke' } as const;
 
-export const tenantSchema = z.object({ code: z.string(), name: z.string(), signInUrl: z.string() });
+const tenantSchema = z.object({ code: z.string(), name: z.string(), signInUrl: z.string() });
 export type Tenant = z.infer<typeof tenantSchema>;
 
 export const signInEndpoints = defineEndpoints({

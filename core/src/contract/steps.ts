@@ -23,7 +23,7 @@ export const stepRuleSchema = z.object({
 export type StepRule = z.infer<typeof stepRuleSchema>;
 
 /** Why a step did not simply go to the people that it names. */
-export const routeNotes = [
+const routeNotes = [
   // The step is skipped.
   'no_manager',
   'manager_ineligible',

@@ -10,10 +10,10 @@ export const correctionKinds = ['shorten', 'recount', 'cancel'] as const;
 export type CorrectionKind = (typeof correctionKinds)[number];
 
 const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.null()]);
-export const fieldChangeSchema = z.object({ field: z.string(), from: fieldValue, to: fieldValue });
+const fieldChangeSchema = z.object({ field: z.string(), from: fieldValue, to: fieldValue });
 export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
-export const timelineDetailSchema = z.object({
+const timelineDetailSchema = z.object({
   /** On a decision, `skip`, `reroute` and `reassign`: the step, with whom it was waiting on or now waits on. */
   step: plannedStepSchema.optional(),
   onBehalfOf: personRefSchema.optional(),

@@ -5,10 +5,10 @@ import { defineEndpoints } from './endpoint';
 
 export const unitNameSchema = textUpTo(120).min(1);
 
-export const unitRefSchema = z.object({ id: idSchema, name: z.string() });
+const unitRefSchema = z.object({ id: idSchema, name: z.string() });
 export type UnitRef = z.infer<typeof unitRefSchema>;
 
-export const unitSchema = unitRefSchema.extend({
+const unitSchema = unitRefSchema.extend({
   orgId: idSchema,
   parentUnitId: idSchema.nullable(),
   parentName: z.string().nullable(),

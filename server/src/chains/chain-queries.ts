@@ -24,7 +24,7 @@ export async function selectChains({ db }: OrgScope, id?: string): Promise<Store
   return rows;
 }
 
-export type Mentions = Map<string, { name: string; active: boolean }>;
+type Mentions = Map<string, { name: string; active: boolean }>;
 
 /** The people and units that the steps name, by id. */
 export async function selectMentions(

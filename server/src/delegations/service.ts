@@ -3,6 +3,7 @@ import {
   type Delegation,
   type DelegationInput,
   type DelegationList,
+  fieldRefusal,
   invalidField,
   type PersonRef,
   rangesOverlap,
@@ -63,8 +64,7 @@ export async function giveCover(scope: Scope, userId: string, input: DelegationI
   if (endDate < scope.today) throw invalidField('endDate', 'These dates have passed.');
   const delegate = await findPerson(scope, delegateId);
   if (!user.active || !delegate?.active || delegate.id === userId) {
-    const message = 'Cover passes from one active person to another.';
-    throw new Refusal('not_eligible', message, { fields: [{ field: 'delegateId', message }] });
+    throw fieldRefusal('not_eligible', 'delegateId', 'Cover passes from one active person to another.');
   }
   // Cover that has ended is history, so a range that reaches back starts today.
   const range = { startDate: startDate < scope.today ? scope.today : startDate, endDate };

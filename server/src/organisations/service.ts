@@ -34,7 +34,7 @@ const newOrganisationSchema = z.object({
 });
 export type NewOrganisation = z.input<typeof newOrganisationSchema>;
 
-export interface CreatedOrganisation extends Organisation {
+interface CreatedOrganisation extends Organisation {
   adminId: string;
   formTypeIds: Record<FormKind, string>;
   invitation: Invitation;

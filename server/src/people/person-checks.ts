@@ -1,13 +1,9 @@
-import { invalidField, type ProblemCode, Refusal, searchKey } from '@hr-approval/core';
+import { fieldRefusal, invalidField, searchKey } from '@hr-approval/core';
 
 import type { OrgScope } from '../db/scope';
 import { unitTrail } from '../units/queries';
 import { holderOfLogin, type PersonRecord, selectPeople } from './person-queries';
 import { managerTrail } from './tree-queries';
-
-export function refuseField(code: ProblemCode, field: string, message: string, name: string): Refusal {
-  return new Refusal(code, message, { fields: [{ field, message }], params: { name } });
-}
 
 /** Refuses a manager who is unknown or inactive, or who is one of these people or under one of them. */
 export async function checkManager(scope: OrgScope, managerId: string, userIds: string[]): Promise<void> {
@@ -17,9 +13,9 @@ export async function checkManager(scope: OrgScope, managerId: string, userIds: 
   const above = trail.find(({ id }) => userIds.includes(id));
   if (above) {
     const cause = above.id === managerId ? 'cannot be their own manager' : `already reports to ${above.displayName}`;
-    throw refuseField('manager_loop', 'managerId', `${name} ${cause}.`, name);
+    throw fieldRefusal('manager_loop', 'managerId', `${name} ${cause}.`, { name });
   }
-  if (!manager.active) throw refuseField('manager_inactive', 'managerId', `${name} is inactive.`, name);
+  if (!manager.active) throw fieldRefusal('manager_inactive', 'managerId', `${name} is inactive.`, { name });
 }
 
 export async function checkUnit(scope: OrgScope, unitId: string): Promise<void> {
@@ -33,7 +29,7 @@ export async function checkPerson(scope: OrgScope, before: PersonRecord | null, 
     if (text === null || text === before?.[field]) continue;
     if (searchKey(text) === '') throw invalidField(field, 'Must hold a letter or a digit');
     const holder = await holderOfLogin(scope, text, after.id);
-    if (holder) throw refuseField('login_taken', field, `${holder} already signs in with ${text}.`, holder);
+    if (holder) throw fieldRefusal('login_taken', field, `${holder} already signs in with ${text}.`, { name: holder });
   }
   if (after.managerId && after.managerId !== before?.managerId) await checkManager(scope, after.managerId, [after.id]);
   if (after.unitId && after.unitId !== before?.unitId) await checkUnit(scope, after.unitId);

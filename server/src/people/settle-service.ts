@@ -7,7 +7,7 @@ import { endCover } from './offboarding-queries';
 import { type PersonRecord, someHolders } from './person-queries';
 import { linesAbove, saveTeamSizes } from './tree-queries';
 
-export interface PersonChange {
+interface PersonChange {
   /** Null for someone new. */
   before: PersonRecord | null;
   after: PersonRecord;

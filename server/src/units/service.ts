@@ -1,4 +1,5 @@
 import {
+  fieldRefusal,
   invalidField,
   type NewUnit,
   type Page,
@@ -14,7 +15,6 @@ import { v7 as uuid } from 'uuid';
 
 import { recordAudit } from '../audit/record-audit';
 import type { OrgScope, Scope } from '../db/scope';
-import { refuseField } from '../people/person-checks';
 import {
   countMembers,
   deleteUnitRow,
@@ -64,11 +64,11 @@ async function placeUnit(scope: OrgScope, unit: UnitRecord): Promise<Unit> {
     if (trail.length === 0) throw invalidField('parentUnitId', 'There is no such unit');
     if (trail.some(({ id }) => id === unit.id)) {
       const message = `${unit.name} cannot be put under itself or one of its own sub-units.`;
-      throw refuseField('unit_loop', 'parentUnitId', message, unit.name);
+      throw fieldRefusal('unit_loop', 'parentUnitId', message, { name: unit.name });
     }
   }
   if (await hasNamesake(scope, unit)) {
-    throw refuseField('name_taken', 'name', `A unit named ${unit.name} is there already.`, unit.name);
+    throw fieldRefusal('name_taken', 'name', `A unit named ${unit.name} is there already.`, { name: unit.name });
   }
   await saveUnit(scope, unit);
   return readUnit(scope, unit.id);

@@ -3,13 +3,13 @@ import { problemSchema } from '@hr-approval/core';
 
 export type Fetch = (pathOrUrl: string | URL, init?: RequestInit) => Promise<Response>;
 
-export type CallInput<E extends Endpoint> = Partial<EndpointInput<E>> & {
+type CallInput<E extends Endpoint> = Partial<EndpointInput<E>> & {
   idempotencyKey?: string;
   /** For an `upload` endpoint. */
   form?: FormData;
 };
 
-export type Outcome<T> =
+type Outcome<T> =
   | { ok: true; status: number; result: T; problem?: undefined }
   | { ok: false; status: number; problem: Problem; result?: undefined };
 

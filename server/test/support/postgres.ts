@@ -5,7 +5,7 @@ import pg from 'pg';
 /** A PostgreSQL server to test on, as a user who may create roles and databases. Unset, tests run on PGlite. */
 export const postgresUrl = process.env.TEST_DATABASE_URL || undefined;
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   name: string;
   drop(): Promise<void>;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 type Schema = z.core.JSONSchema.BaseSchema;
 
 /** Gives the value for a field, by its name, where the schema alone would not make a useful one. */
-export type Hint = (name: string, schema: Schema) => unknown;
+type Hint = (name: string, schema: Schema) => unknown;
 
 function sample(schema: Schema, name: string, hint: Hint, withOptional: boolean): unknown {
   const choice = schema.anyOf?.[0] ?? schema.oneOf?.[0];
