@@ -60,12 +60,10 @@ for (const live of [true, false]) {
   });
 
   test(`a decision whose reply was lost shows as done on Retry, ${live ? 'with' : 'without'} the live stream`, async ({
-    newCompany,
+    pending,
     signIn,
   }) => {
-    const company = await newCompany({ people: smallTeam });
-    const { deniz, murat } = company.people;
-    const form = await createLeave(company, deniz);
+    const { deniz, murat, form } = pending;
     const page = await signIn(murat, { live, path: `/form/${form.id}` });
 
     await loseNextReply(page, '**/decisions');
@@ -81,21 +79,19 @@ for (const live of [true, false]) {
   });
 }
 
-test('an open form says who changed it, live and after a reconnect', async ({ newCompany, signIn }) => {
-  const company = await newCompany({ people: smallTeam });
-  const { deniz, murat, selin } = company.people;
-  let form = await createLeave(company, deniz);
+test('an open form says who changed it, live and after a reconnect', async ({ pending, signIn }) => {
+  const { deniz, murat, selin, form } = pending;
   const page = await signIn(deniz, { path: `/form/${form.id}` });
   await expect(button(page, 'Withdraw')).toBeVisible();
 
-  form = await decideOn(murat, form, 'approve');
+  const halfway = await decideOn(murat, form, 'approve');
   await expect(page.getByRole('status')).toHaveText(/This form changed; reloaded.*Murat Demir approved/);
   await expect(button(page, 'Withdraw')).toHaveCount(0);
   await button(page, 'Dismiss').click();
   await expect(page.getByText(formChanged)).toHaveCount(0);
 
   await setOffline(page, true);
-  await decideOn(selin, form, 'approve');
+  await decideOn(selin, halfway, 'approve');
   await setOffline(page, false);
   await expect(page.getByRole('status')).toHaveText(/This form changed; reloaded\s*Selin Kaya approved/);
   await expect(formStatus(page)).toHaveText('Approved');

@@ -1,9 +1,8 @@
-import { shiftDate } from '@hr-approval/core';
-
 import { approveBy, decideOn, raiseCase, readForm } from '../server/test/support';
 import {
   button,
   createLeave,
+  daysFromNow,
   expect,
   expectAccessible,
   fillInbox,
@@ -54,9 +53,7 @@ test('a row has enough to decide on, and is approved in two taps', async ({ newC
 test('what has started or has waited long comes first, and says why', async ({ newCompany, server, signIn }) => {
   const company = await newCompany({ people: widerTeam });
   const { deniz, emre, isik, murat } = company.people;
-  const now = new Date();
-  const daysFromNow = (days: number) => shiftDate(now.toISOString().slice(0, 10), days);
-  server.setClock(new Date(now.getTime() - 9 * 86_400_000));
+  server.setClock(`${daysFromNow(-9)}T09:00:00Z`);
   await createLeave(company, emre);
   server.setClock(null);
   await createLeave(company, deniz);

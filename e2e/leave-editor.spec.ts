@@ -64,7 +64,7 @@ test('a double tap makes one form', async ({ newCompany, signIn }) => {
 test('after a time-out, Retry finds the form that did arrive', async ({ newCompany, signIn }) => {
   const { people } = await newCompany({ people: smallTeam });
   const page = await signIn(people.deniz);
-  await page.clock.install();
+  await page.clock.install({ time: await page.evaluate(() => Date.now()) });
 
   await startLeave(page, springDay(0));
   await page.route('**/forms', (route) => void route.fetch(), { times: 1 });

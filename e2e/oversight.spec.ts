@@ -118,7 +118,6 @@ test('the year is opened, gaps are filled, and one entitlement is set with a rea
   const { people, formTypeIds } = await newCompany({ people: { worker: { entitled: { 2026: 14 } }, starter: {} } });
   const { admin, worker } = people;
   const page = await signIn(admin, { path: '/admin/entitlements' });
-  await page.clock.setSystemTime('2027-03-01T09:00:00Z');
   const [days, reason] = ['Days of annual leave', 'Reason'].map((name) => page.getByRole('textbox', { name }));
 
   await button(page, 'Open the year').click();

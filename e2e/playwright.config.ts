@@ -3,6 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOnPath } from '../scripts/chromium.mjs';
 
 export default defineConfig({
+  globalSetup: '../server/test/support/scratch-folder.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -16,6 +16,7 @@ const server = await startTestServer({
   webFolder: inRepository('mobile/dist'),
   demo: { code: demoCode, accounts: demoAccounts },
   prepare: seedDemo,
+  now: new Date(),
 });
 const browser = await chromium.launch({ executablePath: chromiumOnPath() });
 

@@ -1,9 +1,10 @@
-import { delegationEndpoints, shiftDate } from '@hr-approval/core';
+import { delegationEndpoints } from '@hr-approval/core';
 
 import { approveBy, inboxOf, raiseCase } from '../server/test/support';
 import {
   button,
   createLeave,
+  daysFromNow,
   decideInApp,
   expect,
   expectAccessible,
@@ -18,8 +19,6 @@ import {
   timeline,
   widerTeam,
 } from './support';
-
-const daysFromNow = (days: number) => shiftDate(new Date().toISOString().slice(0, 10), days);
 
 test('a stand-in is named in Profile, decides on behalf of the approver, and is let go', async ({
   newCompany,

@@ -47,10 +47,8 @@ test('check 5: two-step approval', async ({ newCompany, signIn }) => {
   await expect(requester.getByRole('button', { name: /Your form was approved/ })).toBeVisible();
 });
 
-test('check 6: return requires a comment', async ({ newCompany, signIn }) => {
-  const company = await newCompany({ people: smallTeam });
-  const { deniz, murat } = company.people;
-  const form = await createLeave(company, deniz);
+test('check 6: return requires a comment', async ({ pending, signIn }) => {
+  const { deniz, murat, form } = pending;
   const page = await signIn(murat);
   await inboxRows(page).getByText('Deniz Aksoy').click();
 
@@ -69,13 +67,8 @@ test('check 6: return requires a comment', async ({ newCompany, signIn }) => {
 });
 
 for (const live of [true, false]) {
-  test(`check 11: concurrent decision, ${live ? 'with' : 'without'} the live stream`, async ({
-    newCompany,
-    signIn,
-  }) => {
-    const company = await newCompany({ people: smallTeam });
-    const { deniz, murat } = company.people;
-    const form = await createLeave(company, deniz);
+  test(`check 11: concurrent decision, ${live ? 'with' : 'without'} the live stream`, async ({ pending, signIn }) => {
+    const { deniz, murat, form } = pending;
     const first = await signIn(murat, { live, path: `/form/${form.id}` });
     const second = await signIn(murat, { live, path: `/form/${form.id}` });
     await button(second, 'Approve').click();

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { profileEndpoints, type Language } from '@hr-approval/core';
+import { profileEndpoints, type FormView, type Language } from '@hr-approval/core';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import {
@@ -12,6 +12,8 @@ import {
   type TestServerOptions,
 } from '../../server/test/support';
 import { completeSignIn } from './app';
+import { setPhoneClock } from './clock';
+import { createLeave, smallTeam } from './leave';
 
 const webFolder = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
@@ -35,6 +37,8 @@ interface PhoneOptions {
 interface Fixtures {
   /** Makes an organisation that no other test sees. */
   newCompany: TestServer['company'];
+  /** The people of `smallTeam`, and two days of Deniz's leave that wait for Murat. */
+  pending: Company<keyof typeof smallTeam>['people'] & { form: FormView };
   /** A phone of its own, with the app open and nobody signed in. */
   openApp(options?: PhoneOptions): Promise<Page>;
   /** A phone of its own, signed in through the hosted page. The person comes from `newCompany`. */
@@ -62,6 +66,11 @@ export const test = base.extend<Fixtures & { companies: Company[] }, { server: T
     server.setClock(null);
   },
 
+  async pending({ newCompany }, use) {
+    const company = await newCompany({ people: smallTeam });
+    await use({ ...company.people, form: await createLeave(company, company.people.deniz) });
+  },
+
   async openApp({ browser, server }, use) {
     const contexts: BrowserContext[] = [];
     const crashes: string[] = [];
@@ -74,6 +83,7 @@ export const test = base.extend<Fixtures & { companies: Company[] }, { server: T
         ...(viewport && { viewport }),
       });
       contexts.push(context);
+      await setPhoneClock(context, server.now());
       if (!live) await context.route('**/events', (route) => route.abort());
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));

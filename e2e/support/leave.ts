@@ -1,10 +1,11 @@
-import { formEndpoints, shiftDate, type LeaveDraft } from '@hr-approval/core';
+import { formEndpoints, shiftDate, yearOf, type LeaveDraft } from '@hr-approval/core';
 import type { Page } from '@playwright/test';
 
 import type { Company, Person } from '../../server/test/support';
 import { openTab } from './app';
+import { today } from './clock';
 
-export const nextYear = new Date().getFullYear() + 1;
+export const nextYear = yearOf(today) + 1;
 
 /** Days after a Monday in March of next year, so that leave is never backdated and stays within one year. */
 export function springDay(offset: number) {

@@ -47,9 +47,10 @@ it('has one winner when it is used several times at once', async () => {
 
 it('expires after seven days', async () => {
   const { url, state } = await invitedAda();
-  server.setClock(new Date(Date.now() + 6.9 * 86_400_000));
+  const sentAt = server.now().getTime();
+  server.setClock(new Date(sentAt + 6.9 * 86_400_000));
   expect((await server.fetch(url)).status).toBe(200);
-  server.setClock(new Date(Date.now() + 7.1 * 86_400_000));
+  server.setClock(new Date(sentAt + 7.1 * 86_400_000));
   expect([await accept(url), await state()]).toEqual([410, 'expired']);
 });
 

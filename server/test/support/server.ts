@@ -15,10 +15,13 @@ import { createClient, type Client, type Fetch } from './client';
 import { createCompany, type Company, type CompanySpec } from './company';
 import { createTestDatabase, postgresUrl } from './postgres';
 
+/** Where every test's clock starts unless it says otherwise, so that no test depends on the day it is run: a Wednesday. */
+export const testStart = '2027-01-06T09:00:00Z';
+
 export interface TestServerOptions extends Omit<ServerOptions, 'settings' | 'logger' | 'inMemory' | 'clock'> {
   /** Environment variables. With `DATABASE_URL`, this server shares another's database. */
   settings?: Record<string, string | undefined>;
-  /** Where the clock starts. */
+  /** Where the clock starts, in place of `testStart`. */
   now?: string | Date;
 }
 
@@ -37,8 +40,9 @@ export interface TestServer extends Client {
   withToken(token: string): Client;
   /** Periodic jobs run only through this. */
   runJob(name: JobName): Promise<void>;
-  /** Moves `scope.now`, which runs on from there; null is the real time. Tokens expire by the real time. */
+  /** Moves `scope.now`, which runs on from there; null puts it back. Tokens expire by the real time. */
   setClock(now: string | Date | null): void;
+  now(): Date;
   close(): Promise<void>;
 }
 
@@ -53,18 +57,17 @@ export function trustingFetch(url: string, certificate?: string): Fetch & { clos
 /** The real server over HTTPS on a free loopback port, with a database of its own. */
 export async function startTestServer({
   settings: given,
-  now,
+  now = testStart,
   ...options
 }: TestServerOptions = {}): Promise<TestServer> {
   const dataDir = await mkdtemp(join(tmpdir(), 'hr-test-'));
   const ownDatabase = postgresUrl && !given?.DATABASE_URL ? await createTestDatabase() : undefined;
   const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, DATABASE_URL: ownDatabase?.url, ...given });
 
-  let clockOffset = 0;
-  const setClock: TestServer['setClock'] = (time) => {
-    clockOffset = time === null ? 0 : new Date(time).getTime() - Date.now();
-  };
-  setClock(now ?? null);
+  const offsetTo = (time: string | Date) => new Date(time).getTime() - Date.now();
+  const firstOffset = offsetTo(now);
+  let clockOffset = firstOffset;
+  const clock = () => new Date(Date.now() + clockOffset);
 
   const logLines: string[] = [];
   const logger = createLogger('info', {
@@ -80,7 +83,7 @@ export async function startTestServer({
     settings,
     logger,
     inMemory: !settings.DATABASE_URL,
-    clock: () => new Date(Date.now() + clockOffset),
+    clock,
   });
   const { services, endpoints, certificate } = running;
   const url = `${certificate ? 'https' : 'http'}://localhost:${running.port}`;
@@ -98,7 +101,8 @@ export async function startTestServer({
     company: (spec = {}) => createCompany(services.database, fetch, spec),
     withToken: (token) => createClient(fetch, token),
     runJob: (name) => running.jobs.run(name),
-    setClock,
+    setClock: (time) => void (clockOffset = time === null ? firstOffset : offsetTo(time)),
+    now: clock,
     async close() {
       // This ends the client's connections too, after any reply that is still on its way.
       await running.close();
