@@ -1,5 +1,5 @@
 import { decideOn } from '../../server/test/support/forms';
-import { expect, expectAccessible, shown, test } from '../support';
+import { expect, expectAccessible, inboxRows, shown, test } from '../support';
 import { sickLeaveWithFiles } from '../support/files';
 
 const staff = { people: { mert: {}, deniz: { manager: 'mert' } } };
@@ -32,4 +32,19 @@ test('check 8: attachment delete blocked while pending', async ({ newCompany, si
   await expect(page.getByRole('button', { name: 'Open', exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Delete' })).toHaveCount(0);
   await expectAccessible(page);
+});
+
+test('an inbox row shows type, requester, date sent, days pending and files', async ({
+  newCompany,
+  server,
+  signIn,
+}) => {
+  const company = await newCompany(staff);
+  server.setClock('2027-01-04T09:00:00Z');
+  await sickLeaveWithFiles(company, company.people.deniz, ['rapor.pdf', 'reçete.pdf']);
+  server.setClock(null);
+
+  const page = await signIn(company.people.mert);
+  for (const fact of ['Sick leave', 'Deniz', 'Sent 4 Jan', '2 days pending', '2 files'])
+    await expect(inboxRows(page)).toContainText(fact);
 });
