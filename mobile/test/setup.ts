@@ -12,5 +12,3 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-// The real one loads its font after the test has moved on.
-jest.mock('@expo/vector-icons/MaterialIcons', () => 'MaterialIcons');

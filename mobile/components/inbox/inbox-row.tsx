@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { DecisionFacts, Fact } from '@/components/decisions/decision-facts';
 import { FormSummary, tileSize } from '@/components/decisions/form-summary';
@@ -25,6 +26,12 @@ interface WaitingRowProps {
   selected: boolean | null;
   onToggle(row: FormRow): void;
   onApprove(row: FormRow): void;
+}
+
+/** Reading the list again makes every row a new object, though few of them have changed. */
+function drawsTheSame<Props extends { row: FormRow }>(before: Props, after: Props): boolean {
+  const sameRow = before.row === after.row || JSON.stringify(before.row) === JSON.stringify(after.row);
+  return sameRow && shallow({ ...before, row: null }, { ...after, row: null });
 }
 
 export const WaitingRow = memo(function WaitingRow(props: WaitingRowProps): ReactElement {
@@ -92,7 +99,7 @@ export const WaitingRow = memo(function WaitingRow(props: WaitingRowProps): Reac
       </View>
     </View>
   );
-});
+}, drawsTheSame);
 
 const decisionIcons = { approve: 'check', reject: 'close', return: 'undo' } as const;
 
@@ -115,7 +122,7 @@ export const DecidedRow = memo(function DecidedRow({ row }: { row: FormRow }): R
       </FormSummary>
     </Touchable>
   );
-});
+}, drawsTheSame);
 
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1, paddingBottom: space.md },

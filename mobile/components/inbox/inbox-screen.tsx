@@ -114,6 +114,7 @@ export function InboxScreen(): ReactElement {
       <PagedList
         ruled
         key={tab}
+        rowsPerScreen={waiting ? 4 : 6}
         list={{ ...list, items: rows, loading: list.loading || (rows.length === 0 && list.hasMore) }}
         header={header}
         empty={<InboxEmpty decided={!waiting} searching={q !== ''} onShowAll={kind && (() => setKind(undefined))} />}

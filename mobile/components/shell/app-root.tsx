@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState, ToastHost } from '@/components/ui';
+import { EmptyState, loadIconFont, ToastHost } from '@/components/ui';
 import { useAppLanguage } from '@/hooks/use-app-language';
 import { useColors } from '@/hooks/use-colors';
 import { watchConnection } from '@/stores/connection-store';
@@ -26,6 +26,7 @@ export function AppRoot(): ReactElement | null {
   const owner = useSessionStore((state) => state.owner);
 
   useAppLanguage();
+  useEffect(loadIconFont, []);
   useEffect(() => watchConnection(), []);
   useEffect(() => {
     if (starting) void restoreSession();

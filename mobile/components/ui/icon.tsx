@@ -1,10 +1,33 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
+import { create } from 'zustand';
 
 import type { IconName } from '@/constants/icons';
 import { radii, type ColorName, type Tone } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { useColors, useInk } from '@/hooks/use-colors';
+import { sheetStyles } from '@/lib/sheet-styles';
+
+// A browser draws a text again by itself when its font arrives.
+const useFontReady = create(() => Platform.OS === 'web');
+
+/** Icons are blank until this has finished. The labels beside them make the app usable even if it fails. */
+export function loadIconFont(): void {
+  MaterialIcons.loadFont().then(
+    () => useFontReady.setState(true),
+    () => {},
+  );
+}
+
+const glyphStyle = sheetStyles((size: number) => ({
+  width: size,
+  height: size,
+  fontSize: size,
+  lineHeight: size,
+  flexShrink: 0,
+  fontFamily: 'material',
+  userSelect: 'none',
+}));
 
 interface IconProps {
   name: IconName;
@@ -12,13 +35,17 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decoration only: the control around it carries the label. */
+/**
+ * Decoration only: the control around it carries the label.
+ * One text, since a list mounts hundreds and the library's component looks for its font in each.
+ */
 export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
-  const colors = useColors();
+  const ink = useInk(color);
+  const ready = useFontReady();
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons name={name} size={size} color={colors[color]} />
-    </View>
+    <Text aria-hidden allowFontScaling={false} style={[glyphStyle(size), ink]}>
+      {ready && String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
   );
 }
 

@@ -5,7 +5,7 @@ export { FilterPills, Pill, TextTabs, type Choice } from './choices';
 export { ConfirmSheet, DiscardSheet } from './confirm-sheet';
 export { DateField } from './date-field';
 export { FieldFrame, PressField } from './field-frame';
-export { Icon, IconTile } from './icon';
+export { Icon, IconTile, loadIconFont } from './icon';
 export { Column, Row, Section } from './layout';
 export { FailureNotice, InlineNotice, OfflineNotice } from './notice';
 export { PagedList } from './paged-list';

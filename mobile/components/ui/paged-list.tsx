@@ -20,6 +20,8 @@ interface PagedListProps<Item> {
   keyOf?(item: Item): string;
   /** For rows that draw their own rule, in place of cards with a gap. */
   ruled?: boolean;
+  /** How many rows fill a phone's screen. The first frame draws these, and each later one a quarter as many. */
+  rowsPerScreen?: number;
 }
 
 const idOf = (item: unknown): string => String((item as { id: unknown }).id);
@@ -31,7 +33,8 @@ const Cell = memo(function Cell({ item, index, renderItem, ruled }: CellProps<un
   return ruled ? renderItem(item, index) : <View style={styles.spaced}>{renderItem(item, index)}</View>;
 });
 
-export function PagedList<Item>({ list, renderItem, empty, header, keyOf, ruled }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
+  const { list, renderItem, empty, header, keyOf, ruled, rowsPerScreen = 8 } = props;
   const online = useOnline();
   const refreshControl = usePullToRefresh(list.refresh);
   // Offline, the banner already says that these rows are from earlier.
@@ -62,8 +65,8 @@ export function PagedList<Item>({ list, renderItem, empty, header, keyOf, ruled 
       }
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
-      initialNumToRender={8}
-      maxToRenderPerBatch={2}
+      initialNumToRender={rowsPerScreen}
+      maxToRenderPerBatch={Math.ceil(rowsPerScreen / 4)}
       windowSize={5}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { typeScale, type ColorName } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { useInk } from '@/hooks/use-colors';
 
-// In a browser, styles from a sheet are compiled once, and plain objects at every render.
 const variants = StyleSheet.create(typeScale);
 const weights = StyleSheet.create({
   regular: { fontWeight: '400' },
@@ -12,6 +11,7 @@ const weights = StyleSheet.create({
   semibold: { fontWeight: '600' },
   bold: { fontWeight: '700' },
 });
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -21,17 +21,11 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', weight, centered, style, ...rest }: TextProps): ReactElement {
-  const colors = useColors();
+  const ink = useInk(color);
   return (
     <NativeText
       {...rest}
-      style={[
-        variants[variant],
-        { color: colors[color] },
-        weight && weights[weight],
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[variants[variant], ink, weight && weights[weight], centered && styles.centered, style]}
     />
   );
 }

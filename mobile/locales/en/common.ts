@@ -1,5 +1,4 @@
 export const common = {
-  languageCode: 'en',
   appName: 'HR Approval',
   add: 'Add',
   all: 'All',

@@ -2,7 +2,6 @@ import type * as en from '../en';
 import type { Wording } from '../wording';
 
 export const common: Wording<typeof en.common> = {
-  languageCode: 'tr',
   appName: 'İK Onay',
   add: 'Ekle',
   all: 'Tümü',
