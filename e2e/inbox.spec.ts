@@ -1,6 +1,7 @@
 import { approveBy, decideOn, raiseCase, readForm } from '../server/test/support';
 import {
   button,
+  completeSignIn,
   createLeave,
   daysFromNow,
   expect,
@@ -168,6 +169,18 @@ for (const live of [true, false]) {
     await expect(button(page, 'Approve')).toBeEnabled();
   });
 }
+
+test('the inbox draws and pages in a browser that is never idle', async ({ newCompany, openApp }) => {
+  const company = await newCompany({ people: widerTeam });
+  const { deniz, emre, isik, murat } = company.people;
+  await fillInbox(company, [emre, isik], 110);
+  await createLeave(company, deniz);
+  const page = await openApp();
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.reload();
+  await completeSignIn(page, company.code, murat);
+  await scrollInboxTo(page, 'Deniz Aksoy');
+});
 
 test('2,000 waiting forms scroll to the end with few rows mounted', async ({ newCompany, signIn }) => {
   test.setTimeout(480_000);

@@ -1,5 +1,5 @@
 import type { Endpoint, EndpointResult, Page } from '@hr-approval/core';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { callApi, type ApiInput } from '@/lib/api';
 import type { ApiFailure } from '@/lib/api-failure';
@@ -14,6 +14,8 @@ export interface PagedItems<Item> {
   error: ApiFailure | undefined;
   /** There is neither a page nor an error yet. */
   loading: boolean;
+  /** Where the next page starts, if there is one. */
+  nextCursor: string | null;
   hasMore: boolean;
   loadMore(): void;
   /** Starts again from the first page. */
@@ -57,13 +59,16 @@ export function usePagedList<E extends Endpoint>(
 
   const entry = useCacheEntry(key, reload);
   const pages = pagesOf(entry);
-  const hasMore = Boolean(pages.at(-1)?.nextCursor);
+  const items = useMemo(() => distinctItems(pagesOf(entry)), [entry]);
+  const nextCursor = pages.at(-1)?.nextCursor ?? null;
+  const hasMore = nextCursor !== null;
 
   return {
-    items: distinctItems(pages) as ItemOf<E>[],
+    items: items as ItemOf<E>[],
     firstPage: entry?.data as EndpointResult<E> | undefined,
     error: entry?.error,
     loading: key !== null && !pages.length && !entry?.error,
+    nextCursor,
     hasMore,
     loadMore() {
       if (key === null || !hasMore) return;

@@ -1,9 +1,10 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { column, space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import type { PagedItems } from '@/hooks/use-paged-list';
+import { drawListsWhileBusy } from '@/lib/list-drawing';
 
 import { FailureNotice } from './notice';
 import { usePullToRefresh } from './screen';
@@ -24,6 +25,8 @@ interface PagedListProps<Item> {
   rowsPerScreen?: number;
 }
 
+drawListsWhileBusy();
+
 const idOf = (item: unknown): string => String((item as { id: unknown }).id);
 
 type CellProps<Item> = Pick<PagedListProps<Item>, 'renderItem' | 'ruled'> & { item: Item; index: number };
@@ -33,18 +36,31 @@ const Cell = memo(function Cell({ item, index, renderItem, ruled }: CellProps<un
   return ruled ? renderItem(item, index) : <View style={styles.spaced}>{renderItem(item, index)}</View>;
 });
 
+/** Mounted with the last row. `onEndReached` would miss a row that is drawn after the scrolling has stopped. */
+function NextPage({ onWanted }: { onWanted(): void }): null {
+  const ask = useEffectEvent(onWanted);
+  useEffect(() => ask(), []);
+  return null;
+}
+
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const { list, renderItem, empty, header, keyOf, ruled, rowsPerScreen = 8 } = props;
   const online = useOnline();
   const refreshControl = usePullToRefresh(list.refresh);
   // Offline, the banner already says that these rows are from earlier.
   const staleError = online && list.items.length > 0 ? list.error : undefined;
+  const pagingIndex = list.hasMore && online && !list.error ? list.items.length - 1 : null;
 
   return (
     <FlatList
       data={list.items}
       keyExtractor={keyOf ?? idOf}
-      renderItem={({ item, index }) => <Cell item={item} index={index} renderItem={renderItem} ruled={ruled} />}
+      renderItem={({ item, index }) => (
+        <>
+          <Cell item={item} index={index} renderItem={renderItem} ruled={ruled} />
+          {index === pagingIndex && <NextPage key={list.nextCursor} onWanted={list.loadMore} />}
+        </>
+      )}
       ListHeaderComponent={
         header || staleError ? (
           <View style={styles.header}>
@@ -63,8 +79,6 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
           )
         ) : null
       }
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={2}
       initialNumToRender={rowsPerScreen}
       maxToRenderPerBatch={Math.ceil(rowsPerScreen / 4)}
       windowSize={5}
