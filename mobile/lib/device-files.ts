@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileLabel, LocalFile } from './local-file';
 
@@ -36,9 +38,21 @@ export async function eraseCopies(): Promise<void> {
   for (const name of [copiesFolder, ...pickerFolders]) removeFolder(name);
 }
 
-/** Offers the file to the device's viewers and other apps. */
+/** Offers the file to other apps, to keep or to send on. */
 export function handOver({ uri, name, mimeType }: LocalFile): Promise<void> {
   return shareAsync(uri, { mimeType, dialogTitle: name });
+}
+
+const grantReadPermission = 1;
+
+/** iOS's share sheet previews a file. Android's lists only apps that send one on, so there it is the last resort. */
+export function openInViewer(file: LocalFile): Promise<void> {
+  if (Platform.OS !== 'android') return handOver(file);
+  const intent = { data: new File(file.uri).contentUri, type: file.mimeType, flags: grantReadPermission };
+  return startActivityAsync('android.intent.action.VIEW', intent).then(
+    () => undefined,
+    () => handOver(file),
+  );
 }
 
 export async function sizeOf(uri: string): Promise<number> {

@@ -30,6 +30,8 @@ export async function handOver({ uri, name }: LocalFile): Promise<void> {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
+export const openInViewer = handOver;
+
 export async function sizeOf(uri: string): Promise<number> {
   return (await blobAt(uri)).size;
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { useState } from 'react';
@@ -42,6 +43,9 @@ jest.mock('expo-file-system', () => {
     inside = () => [...mockDisk.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
     get exists() {
       return this.inside().length > 0;
+    }
+    get contentUri() {
+      return this.uri.replace('file:///', 'content://');
     }
     get size() {
       return mockDisk.get(this.uri)?.length;
@@ -230,6 +234,7 @@ describe('uploading', () => {
 });
 
 describe('opening', () => {
+  const viewer = jest.mocked(Platform.OS === 'android' ? startActivityAsync : shareAsync);
   const showList = (attachment: object) =>
     render(<AttachmentList form={{ attachments: [attachment as never], allowedActions: [] }} />);
 
@@ -241,23 +246,33 @@ describe('opening', () => {
     await press(`Open ${report.name}`);
 
     expect(requests).toHaveLength(1);
-    expect(shareAsync).toHaveBeenNthCalledWith(2, `file:///cache/downloads/a1/${report.name}`, {
-      mimeType: 'application/pdf',
-      dialogTitle: report.name,
-    });
+    const path = `cache/downloads/a1/${report.name}`;
+    expect(viewer.mock.calls[1]).toEqual(
+      Platform.OS === 'android'
+        ? ['android.intent.action.VIEW', { data: `content://${path}`, type: 'application/pdf', flags: 1 }]
+        : [`file:///${path}`, { mimeType: 'application/pdf', dialogTitle: report.name }],
+    );
     expect(mockDisk.size).toBe(2);
     await act(signOut);
     expect(mockDisk.size).toBe(0);
   });
 
+  it('offers a file to other apps when none can show it', async () => {
+    if (Platform.OS === 'android') viewer.mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
+    showList(stored);
+    await press(`Open ${report.name}`);
+    await requests[0].answer(200, 'bytes');
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps the menu under the share sheet until that has closed', async () => {
     const shareSheet = { close() {} };
-    jest.mocked(shareAsync).mockReturnValueOnce(new Promise((resolve) => (shareSheet.close = resolve)));
+    viewer.mockReturnValueOnce(new Promise((resolve) => (shareSheet.close = resolve)));
     showList(stored);
     await press(`Options for ${report.name}`);
     await press('Open');
     await requests[0].answer(200, 'bytes');
-    expect(shareAsync).toHaveBeenCalledTimes(1);
+    expect(viewer).toHaveBeenCalledTimes(1);
     expect(screen.queryByRole('button', { name: 'Open' })).not.toBeNull();
     await act(async () => shareSheet.close());
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
@@ -269,7 +284,7 @@ describe('opening', () => {
     await act(signOut);
     await requests[0].answer(200, 'bytes');
     expect(mockDisk.size).toBe(0);
-    expect(shareAsync).not.toHaveBeenCalled();
+    expect(viewer).not.toHaveBeenCalled();
   });
 
   it('shows HEIC in its own viewer only where the system can decode it', async () => {
@@ -277,8 +292,6 @@ describe('opening', () => {
     await press('Open a.heic');
     await requests[0].answer(200, 'bytes');
     const viewers = () => screen.UNSAFE_queryAllByType('ImageViewing' as never).length;
-    await waitFor(() =>
-      expect([viewers(), jest.mocked(shareAsync).mock.calls.length]).toEqual(Platform.OS === 'ios' ? [1, 0] : [0, 1]),
-    );
+    await waitFor(() => expect([viewers(), viewer.mock.calls.length]).toEqual(Platform.OS === 'ios' ? [1, 0] : [0, 1]));
   });
 });

@@ -8,7 +8,7 @@ import { space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useFormat, useProblemText } from '@/hooks/use-format';
 import { asFailure } from '@/lib/api-failure';
-import { handOver } from '@/lib/device-files';
+import { openInViewer } from '@/lib/device-files';
 import type { LocalFile } from '@/lib/local-file';
 import { copyOfAttachment } from '@/stores/file-copies';
 
@@ -38,7 +38,7 @@ function AttachmentRow({ attachment, deletable }: { attachment: Attachment; dele
     if (isViewable(attachment)) setMenuOpen(false);
     setOpening(true);
     await copyOfAttachment(attachment)
-      .then((copy) => (isViewable(attachment) ? setPhoto(copy) : handOver(copy)))
+      .then((copy) => (isViewable(attachment) ? setPhoto(copy) : openInViewer(copy)))
       .catch((cause: unknown) =>
         showToast({ tone: 'danger', title: t('attachments.openFailed'), detail: problemText(asFailure(cause)) }),
       );
