@@ -65,6 +65,14 @@ test('tokens are in secure storage only, and a restart needs no network', async 
   expect(server.calls).toEqual([]);
 });
 
+test('a fresh install does not take up the sign-in that the keychain has kept', async () => {
+  await AsyncStorage.clear();
+  useSessionStore.setState({ status: 'starting', owner: null });
+  await restoreSession();
+  expect(useSessionStore.getState().status).toBe('signed-out');
+  expect(keychainText()).toBe('');
+});
+
 test('signing out revokes the refresh token and clears the tokens and the cache', async () => {
   await waitFor(async () => expect(await storageText()).toContain('Deniz Aksoy'));
   await signOut();
