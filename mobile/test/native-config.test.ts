@@ -16,6 +16,11 @@ test('the sign-in redirect opens the app', () => {
   expect(oidcClients.native.redirectUri).toMatch(new RegExp(`^${config.scheme}://`));
 });
 
+test('a phone stays upright, since sheets and the photo viewer do not turn with it', () => {
+  expect(ios.infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
+  expect(android.manifest.manifest.application[0].activity[0].$['android:screenOrientation']).toBe('portrait');
+});
+
 test('Android allows no cleartext, no backup and no unused permission', () => {
   const { manifest } = android.manifest;
   expect(manifest.application[0].$).toMatchObject({
@@ -34,7 +39,8 @@ test('Android allows no cleartext, no backup and no unused permission', () => {
 
 test('iOS allows no cleartext and no backup, and explains each permission in both languages', () => {
   const { infoPlist } = ios;
-  expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
+  // A development build loads its code from the local network. The app itself refuses every http address.
+  expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
   expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
   expect(Object.fromEntries(Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription')))).toEqual(
     english.ios,
