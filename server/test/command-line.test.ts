@@ -68,6 +68,26 @@ describe('the command line', { timeout: 240_000 }, () => {
     );
   });
 
+  it.skipIf(postgresUrl)('stops with the cause when the disk is full, and loses nothing', async () => {
+    const settings = { PORT: '0', DATA_DIR: join(root, 'full'), FULL_DISK_WHEN: join(root, 'disk-is-full') };
+    const { invitationUrl } = JSON.parse((await run(create.split(' '), settings)).stdout);
+    const preload = new URL('support/full-disk.mjs', import.meta.url);
+    const first = await serve(['serve'], { ...settings, NODE_OPTIONS: `--import=${preload}` });
+    const account = { login: 'Ayse', password: 'first password' };
+    await acceptInvitation(first.fetch, invitationUrl, account.password);
+    const { access_token: token } = await signIn(first.fetch, 'ACME', account);
+    const setLocale = (locale) =>
+      createClient(first.fetch, token).call(profileEndpoints.setLocale, { body: { locale } });
+    await setLocale('en');
+
+    writeFileSync(settings.FULL_DISK_WHEN, '');
+    await expect(setLocale('tr')).rejects.toThrow();
+    expectOneLine(await first.finished, /^error: The embedded database had to stop: .*No space left on device/);
+
+    const second = await serve(['serve'], settings);
+    expect(await createClient(second.fetch, token).call(profileEndpoints.me)).toMatchObject({ locale: 'en' });
+  });
+
   it.skipIf(postgresUrl)('seeds the demo once, apart from real data, and again after an interrupted seed', async () => {
     // Nothing is there: the demo must not try it.
     const DATABASE_URL = `postgres://nobody@${encodeURIComponent(root)}/real`;
