@@ -1,4 +1,4 @@
-import { peopleEndpoints } from '@hr-approval/core';
+import { oversightEndpoints, peopleEndpoints } from '@hr-approval/core';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
@@ -215,6 +215,27 @@ test('an address that is refused holds nobody else up, is retried only if the re
   expect(mailbox.received).toMatchObject([{ to: ['hale@example.com'] }, { to: ['mert@example.com'] }]);
   expect(server.logLines.join()).toContain('"responseCode":550');
   expect(server.logLines.join()).not.toContain('@example.com');
+});
+
+test('an invitation that is refused for good, or for three days, is withdrawn and shown in the audit log', async () => {
+  mailbox.refusals.set('ayla@example.com', 550).set('mert@example.com', 450);
+  const company = await newCompany();
+  const { admin, ayla, mert, hale } = company.people;
+  const ids = [ayla.id, mert.id, hale.id];
+  await company.transact(({ db }) => sql`delete from credentials where user_id = any(${ids}::uuid[])`.execute(db));
+  for (const id of ids) await invite(company, id);
+  const states = () =>
+    Promise.all(ids.map(async (id) => (await admin.call(peopleEndpoints.get, { params: { id } })).signIn));
+
+  await deliverAfter(1);
+  expect(await states()).toEqual(['none', 'invited', 'invited']);
+  await deliverAfter(3 * 24 * 60 + 1);
+  expect(await states()).toEqual(['none', 'none', 'invited']);
+  const { items } = await admin.call(oversightEndpoints.audit);
+  expect(items.filter(({ action }) => action === 'user.invitation_undelivered')).toMatchObject([
+    { targetId: mert.id, actorName: null },
+    { targetId: ayla.id, targetName: 'Ayla Işık', actorName: null },
+  ]);
 });
 
 test('a mailed invitation signs its reader in, and its link is never in the database', async () => {

@@ -25,6 +25,7 @@ export type AuditAction =
   | 'user.offboarded'
   | 'user.invited'
   | 'user.invitation_revoked'
+  | 'user.invitation_undelivered'
   | 'user.sign_in_reset'
   | 'unit.created'
   | 'unit.updated'

@@ -20,6 +20,7 @@ export const audit = {
     'user.reactivated': '{{actor}} reactivated {{target}}',
     'user.offboarded': '{{actor}} offboarded {{target}}',
     'user.invited': '{{actor}} sent {{target}} a new invitation',
+    'user.invitation_undelivered': 'The invitation e-mail to {{target}} could not be delivered',
     'user.invitation_revoked': '{{actor}} revoked the invitation of {{target}}',
     'user.sign_in_reset': '{{actor}} reset the sign-in of {{target}}',
     'unit.created': '{{actor}} created the unit {{target}}',

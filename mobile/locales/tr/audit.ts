@@ -20,6 +20,7 @@ export const audit: Wording<typeof en.audit> = {
     'user.reactivated': '{{actor}}, {{target}} adlı çalışanı yeniden aktif etti',
     'user.offboarded': '{{actor}}, {{target}} için işten çıkış işlemini tamamladı',
     'user.invited': '{{actor}}, {{target}} için yeni davet oluşturdu',
+    'user.invitation_undelivered': '{{target}} için gönderilen davet e-postası iletilemedi',
     'user.invitation_revoked': '{{actor}}, {{target}} için oluşturulan daveti iptal etti',
     'user.sign_in_reset': '{{actor}}, {{target}} adlı çalışanın giriş bilgilerini sıfırladı',
     'unit.created': '{{actor}} bir birim oluşturdu: {{target}}',

@@ -4,10 +4,9 @@ import type { Logger } from 'pino';
 
 import type { Database } from '../db/database';
 import { claimDueMail, deleteMail, type QueuedMail } from './queries';
-import { composeMessage, type Message } from './service';
+import { composeMessage, giveUpMail, type Message } from './service';
 
 const gatherMs = 250;
-const giveUpAfterMs = 3 * 86_400_000;
 
 /** Sends what committed transactions have left in the outbox. No transaction is open while the mail server is talked to. */
 export class Mailer {
@@ -58,7 +57,10 @@ export class Mailer {
     while (!this.closed) {
       const mail = await this.database.inOrganisation(entry, claimDueMail);
       if (!mail) return;
-      const message = await this.compose(orgId, mail);
+      if (mail.stale) {
+        this.logger.warn({ orgId, userId: mail.userId, kind: mail.kind }, 'A message was given up after three days');
+      }
+      const message = mail.stale ? undefined : await this.compose(orgId, mail);
       const failure = message && (await this.send(message));
       if (failure) {
         const { code, command, responseCode = 0 } = failure;
@@ -72,17 +74,15 @@ export class Mailer {
         const noSuchMailbox = command === 'RCPT TO' && responseCode >= 500;
         if (!noSuchMailbox) continue;
       }
-      await this.database.inOrganisation(entry, (scope) => deleteMail(scope, mail.id));
+      await this.database.inOrganisation(entry, (scope) =>
+        mail.stale || failure ? giveUpMail(scope, mail) : deleteMail(scope, mail.id),
+      );
     }
   }
 
   private compose(orgId: string, mail: QueuedMail): Promise<Message | undefined> {
     return this.database
-      .asPerson({ orgId, userId: mail.userId, mode: 'write' }, (scope) => {
-        if (scope.now.getTime() - Date.parse(mail.queuedAt) < giveUpAfterMs) return composeMessage(scope, mail);
-        this.logger.warn({ orgId, userId: mail.userId, kind: mail.kind }, 'A message was given up after three days');
-        return undefined;
-      })
+      .asPerson({ orgId, userId: mail.userId, mode: 'write' }, (scope) => composeMessage(scope, mail))
       .catch((error: unknown) => {
         const deactivated = error instanceof Refusal && error.problem.code === 'unauthenticated';
         if (deactivated) return undefined;

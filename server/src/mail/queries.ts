@@ -11,7 +11,8 @@ export interface QueuedMail extends Omit<NoticeDraft, 'kind'> {
   id: string;
   kind: NotificationKind | InvitationKind;
   attempts: number;
-  queuedAt: string;
+  /** It has been tried for three days. */
+  stale: boolean;
 }
 
 export interface Recipient {
@@ -57,7 +58,7 @@ export async function claimDueMail({ db, now }: OrgScope): Promise<QueuedMail | 
       due_at = ${now}::timestamptz + least(2 ^ (attempts + 1), 60) * interval '1 minute'
     where id = (select id from outbox where due_at <= ${now} order by due_at limit 1 for update skip locked)
     returning id, user_id as "userId", kind, form_id as "formId", about_name as "aboutName", attempts,
-      queued_at as "queuedAt"`.execute(db);
+      queued_at <= ${now}::timestamptz - interval '3 days' as stale`.execute(db);
   return rows[0];
 }
 
@@ -91,6 +92,11 @@ export async function lockInvitationOf({ db }: OrgScope, mailId: string): Promis
     select from outbox m join credentials c using (user_id, invitation_hash) where m.id = ${mailId} for update of c
   `.execute(db);
   return rows.length > 0;
+}
+
+export async function selectDisplayName({ db }: OrgScope, userId: string): Promise<string> {
+  const person = db.selectFrom('users').select('display_name').where('id', '=', userId);
+  return (await person.executeTakeFirstOrThrow()).display_name;
 }
 
 export async function followNewInvitation({ db }: OrgScope, mailId: string): Promise<void> {

@@ -1,14 +1,17 @@
 import { notificationTitle, type NotificationKind } from '@hr-approval/core';
 
-import { invitationLifeDays, issueInvitation, type Invitation } from '../auth/access-service';
+import { recordAudit } from '../audit/record-audit';
+import { invitationLifeDays, issueInvitation, revokeInvitation, type Invitation } from '../auth/access-service';
 import type { OrgScope, Scope } from '../db/scope';
 import {
+  deleteMail,
   followNewInvitation,
   insertInvitationMail,
   type InvitationKind,
   lockInvitationOf,
   type QueuedMail,
   type Recipient,
+  selectDisplayName,
   selectFormStanding,
   selectRecipient,
 } from './queries';
@@ -34,6 +37,16 @@ export async function mailInvitations(
   const mailed = new Set(await insertInvitationMail(scope, invitedIds, kind));
   scope.announce({ userIds: [...mailed] });
   return invitations.filter(({ userId }) => !mailed.has(userId));
+}
+
+/** An invitation that cannot arrive is withdrawn, so that its person is listed as not invited again. */
+export async function giveUpMail(scope: OrgScope, { id, userId }: QueuedMail): Promise<void> {
+  if (await lockInvitationOf(scope, id)) {
+    await revokeInvitation(scope, userId);
+    const targetName = await selectDisplayName(scope, userId);
+    await recordAudit(scope, { action: 'user.invitation_undelivered', targetId: userId, targetName });
+  }
+  await deleteMail(scope, id);
 }
 
 /** Call as the message's recipient. Undefined when it should no longer go. */
