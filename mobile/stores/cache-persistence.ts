@@ -11,20 +11,32 @@ let stopSaving = (): void => {};
 
 const isSearchOrPreview = (key: string): boolean => !key.startsWith('/') || /[?&]q=/.test(key);
 
+const texts = new WeakMap<CacheEntry, string>();
+
+/** One entry changes at a time, so the text of the others is kept. */
+function textOf(entry: CacheEntry): string {
+  if (!texts.has(entry)) texts.set(entry, JSON.stringify({ data: entry.data }));
+  return texts.get(entry)!;
+}
+
 /** What is on screen comes first, then the most recent, for as long as there is room. */
 function serialise(entries: Record<string, CacheEntry>): string {
   const newestFirst = Object.keys(entries).reverse();
   const kept: string[] = [];
   let room = maxStoredCharacters;
   for (const key of [...newestFirst.filter(isWatched), ...newestFirst.filter((other) => !isWatched(other))]) {
-    const data = entries[key]?.data;
-    if (data === undefined || isSearchOrPreview(key)) continue;
-    const member = `${JSON.stringify(key)}:${JSON.stringify({ data })}`;
+    const entry = entries[key];
+    if (entry?.data === undefined || isSearchOrPreview(key)) continue;
+    const member = `${JSON.stringify(key)}:${textOf(entry)}`;
     if (member.length > room) continue;
     room -= member.length;
     kept.push(member);
   }
   return `{${kept.reverse().join(',')}}`;
+}
+
+function onlyLaterPagesDiffer(entries: Record<string, CacheEntry>, before: Record<string, CacheEntry>): boolean {
+  return Object.keys({ ...before, ...entries }).every((key) => entries[key]?.data === before[key]?.data);
 }
 
 /** Loads one person's cache, and saves it as it changes. A cache that cannot be read or saved is only slower. */
@@ -38,7 +50,8 @@ export async function openCache(owner: string): Promise<void> {
   );
 
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = useCacheStore.subscribe(() => {
+  const unsubscribe = useCacheStore.subscribe(({ entries }, before) => {
+    if (onlyLaterPagesDiffer(entries, before.entries)) return;
     timer ??= setTimeout(() => {
       timer = undefined;
       AsyncStorage.setItem(storageKey, serialise(useCacheStore.getState().entries)).catch(() => {});

@@ -46,8 +46,10 @@ export function FormDetailScreen({ id }: { id: string }): ReactElement {
   const deciding = allowed.includes('approve');
   const [wasDeciding, setWasDeciding] = useState(deciding);
   if (deciding && !wasDeciding) setWasDeciding(true);
+  // Neither what lies low on the screen nor the next form holds up the first frame.
+  const settled = useDeferredValue(true, false);
   // Of the first two in the inbox, at least one is not this form.
-  const queue = useResource(formEndpoints.list, wasDeciding ? { query: { inbox: '1', limit: 2 } } : null);
+  const queue = useResource(formEndpoints.list, settled && wasDeciding ? { query: { inbox: '1', limit: 2 } } : null);
   const offersNext = wasDeciding && !deciding && !gone;
   const choose = (action: SheetAction): void => setSheet(form ? { action, openedAt: form.version } : null);
 
@@ -85,7 +87,7 @@ export function FormDetailScreen({ id }: { id: string }): ReactElement {
         )
       }
     >
-      <FormBody open={open} />
+      <FormBody open={open} drawsRest={settled} />
       {form && sheet && (
         <FormSheet
           {...sheet}
@@ -103,13 +105,11 @@ export function FormDetailScreen({ id }: { id: string }): ReactElement {
   );
 }
 
-function FormBody({ open }: { open: OpenForm }): ReactElement {
+function FormBody({ open, drawsRest }: { open: OpenForm; drawsRest: boolean }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const myId = useMe().id;
   const { form, view, error } = open;
-  // What lies below the fold does not hold up the first frame.
-  const drawsRest = useDeferredValue(true, false);
   // A link with a malformed id is refused as invalid, and leads nowhere either.
   if (open.gone || error?.code === 'invalid') {
     return (
@@ -131,9 +131,7 @@ function FormBody({ open }: { open: OpenForm }): ReactElement {
       <FormNotices form={form} view={view} />
       <FormFields form={form} />
       {!view && <ResourceState resource={open} />}
-      {view?.balances.map((effect) => (
-        <BalanceCard key={effect.year} effect={effect} />
-      ))}
+      {drawsRest && view?.balances.map((effect) => <BalanceCard key={effect.year} effect={effect} />)}
       {drawsRest && view && leave && seesTeam && <TeamStrip leave={leave} absences={view.teamAbsences} />}
       {drawsRest && view && view.attachments.length > 0 && (
         <Section title={t('attachments.title')}>

@@ -38,7 +38,9 @@ export function TeamStrip({ leave, absences }: { leave: DateRange; absences: Abs
   const { t } = useTranslation();
   const colors = useColors();
   const [showAll, setShowAll] = useState(false);
-  const shown = showAll ? absences : absences.slice(0, absencesShown);
+  // Those who will certainly be away are never the ones left behind "Show more".
+  const approvedFirst = [...absences].sort((a, b) => Number(b.status === 'approved') - Number(a.status === 'approved'));
+  const shown = showAll ? approvedFirst : approvedFirst.slice(0, absencesShown);
   const span = windowAround(leave);
   const looks = {
     approved: { backgroundColor: colors.secondary },
