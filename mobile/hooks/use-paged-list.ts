@@ -58,8 +58,8 @@ export function usePagedList<E extends Endpoint>(
   const reload: CacheLoader = async () => extend([await readPage({})]);
 
   const entry = useCacheEntry(key, reload);
-  const pages = pagesOf(entry);
-  const items = useMemo(() => distinctItems(pagesOf(entry)), [entry]);
+  const pages = useMemo(() => pagesOf(entry), [entry]);
+  const items = useMemo(() => distinctItems(pages), [pages]);
   const nextCursor = pages.at(-1)?.nextCursor ?? null;
   const hasMore = nextCursor !== null;
 
