@@ -27,3 +27,11 @@ test("an administrator's five tabs fit a small phone in Turkish", async ({ newCo
     expect(await text.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
   }
 });
+
+test("the balance is of the organisation's year, wherever the phone is", async ({ newCompany, server, signIn }) => {
+  // Just past midnight in Istanbul, and still the afternoon before in Toronto.
+  server.setClock('2031-12-31T21:05:00Z');
+  const { people } = await newCompany({ people: { deniz: { entitled: { 2031: 3, 2032: 14 } } } });
+  const page = await signIn(people.deniz, { path: '/profile', timeZone: 'America/Toronto' });
+  await expect(page.getByTestId('leave-balance')).toContainText(/2032.*14 days/);
+});

@@ -45,6 +45,6 @@ test('an inbox row shows type, requester, date sent, days pending and files', as
   server.setClock(null);
 
   const page = await signIn(company.people.mert);
-  for (const fact of ['Sick leave', 'Deniz', 'Sent 4 Jan', '2 days pending', '2 files'])
+  for (const fact of ['Sick leave', 'Deniz', 'Sent 4 Jan', '2 days pending', '2 attachments'])
     await expect(inboxRows(page)).toContainText(fact);
 });
