@@ -16,6 +16,7 @@ import {
   springDay,
   startLeave,
   storedText,
+  submitHostedPage,
   test,
 } from './support';
 
@@ -47,6 +48,19 @@ test('an unknown code and a wrong password are explained', async ({ newCompany, 
 
   await hosted.close();
   await expect(button(page, 'Sign in')).toBeEnabled();
+});
+
+test('a refused code exchange shows a toast, and the next try leads to Inbox', async ({ newCompany, openApp }) => {
+  const { code, people } = await newCompany({ people: smallTeam });
+  const page = await openApp();
+  await page.route('**/auth/token', (route) => route.fulfill({ status: 400, json: { error: 'invalid_grant' } }), {
+    times: 1,
+  });
+
+  await submitHostedPage(page, code, people.deniz);
+  await expect(page.getByTestId('toast')).toContainText('Sign-in was refused.');
+  await completeSignIn(page, code, people.deniz);
+  await expect(shown(page, 'Nothing waiting for you')).toBeVisible();
 });
 
 test('a link survives sign-in and a cold start', async ({ newCompany, signIn }) => {

@@ -10,12 +10,18 @@ export async function openHostedPage(page: Page, code: string) {
   return popup;
 }
 
-/** Signs in on a page that shows the app's Sign-in screen. */
-export async function completeSignIn(page: Page, code: string, person: Pick<Person, 'login' | 'password'>) {
+type Account = Pick<Person, 'login' | 'password'>;
+
+export async function submitHostedPage(page: Page, code: string, person: Account) {
   const hosted = await openHostedPage(page, code);
   await hosted.locator('[name=login]').fill(person.login);
   await hosted.locator('[name=password]').fill(person.password);
   await hosted.locator('[type=submit]').click({ noWaitAfter: true });
+}
+
+/** Signs in on a page that shows the app's Sign-in screen. */
+export async function completeSignIn(page: Page, code: string, person: Account) {
+  await submitHostedPage(page, code, person);
   await expect(page).not.toHaveURL(/\/sign-in/, { timeout: 30_000 });
 }
 

@@ -1,4 +1,12 @@
-import { invalidFields, locales, Refusal, textUpTo, type FormKind, type StepRule } from '@hr-approval/core';
+import {
+  invalidFields,
+  locales,
+  newPersonSchema,
+  Refusal,
+  textUpTo,
+  type FormKind,
+  type StepRule,
+} from '@hr-approval/core';
 import { v7 as uuid } from 'uuid';
 import { z } from 'zod';
 
@@ -28,8 +36,8 @@ const newOrganisationSchema = z.object({
   code: textUpTo(40).regex(/^[\p{L}\p{N}][\p{L}\p{M}\p{N}._-]*$/u, 'Use letters, digits, ".", "-" and "_"'),
   name: textUpTo(200).min(1, 'Must not be empty'),
   timezone: z.string().trim().refine(isTimeZone, 'Not a time zone name, such as Europe/Istanbul'),
-  adminName: textUpTo(200).min(1, 'Must not be empty'),
-  adminLogin: textUpTo(200).min(1, 'Must not be empty'),
+  adminName: newPersonSchema.shape.displayName,
+  adminLogin: newPersonSchema.shape.login,
   adminLocale: z.enum(locales).default('tr'),
 });
 export type NewOrganisation = z.input<typeof newOrganisationSchema>;
