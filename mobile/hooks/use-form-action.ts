@@ -12,7 +12,7 @@ import type { ApiFailure } from '@/lib/api-failure';
 import { createKeyedSender } from '@/lib/attempt-keys';
 import type { FormNews, KnownForm } from '@/lib/form-news';
 import { refreshMounted } from '@/stores/cache-store';
-import { useCommentStore } from '@/stores/comment-store';
+import { keepComment, useCommentStore } from '@/stores/comment-store';
 
 import { useMe } from './use-me';
 import type { OpenForm } from './use-open-form';
@@ -47,7 +47,7 @@ const sendKeyed = createKeyedSender();
 export function useFormAction(open: OpenForm, form: KnownForm, action: FormAction, openedAt: number): FormActionState {
   const commentKey = `${useMe().id}/${form.id}`;
   const comment = useCommentStore((comments) => comments[commentKey] ?? '');
-  const setComment = (text: string): void => useCommentStore.setState({ [commentKey]: text });
+  const setComment = (text: string): void => keepComment(commentKey, text);
   const [accepted, setAccepted] = useState(openedAt);
   const task = useTask(({ route, body }: FormWrite) => {
     const input = { params: { id: form.id }, body: { ...body, version: accepted, comment: comment.trim() } };

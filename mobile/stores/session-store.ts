@@ -9,6 +9,7 @@ import { keepTokens, type TokenKeeper } from '@/lib/token-keeper';
 
 import { eraseCaches, openCache } from './cache-persistence';
 import { putResource } from './cache-store';
+import { eraseComments, useCommentStore } from './comment-store';
 import { closeDrafts, openDrafts } from './draft-store';
 import { usePreferencesStore } from './preferences-store';
 
@@ -60,6 +61,7 @@ export async function restoreSession(): Promise<void> {
   const [secret] = await Promise.all([
     secretStorage.read(secretKey).catch(() => null),
     usePreferencesStore.persist.rehydrate(),
+    useCommentStore.persist.rehydrate(),
   ]);
   if (!secret) return endSession('signed-out');
   const { owner, tokens }: { owner: string; tokens: Tokens } = JSON.parse(secret);
@@ -81,5 +83,5 @@ export async function beginSession(tokens: Tokens): Promise<void> {
 /** Works offline too: the tokens are gone from the phone even if the server cannot be told. */
 export async function signOut(): Promise<void> {
   const revocation = keeper && revokeTokens(keeper.tokens()).catch(() => {});
-  await Promise.all([endSession('signed-out'), revocation]);
+  await Promise.all([endSession('signed-out'), eraseComments(), revocation]);
 }
