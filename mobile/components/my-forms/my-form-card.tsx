@@ -8,6 +8,7 @@ import { Card, IconTile, Row, StatusTag, Tag, Text } from '@/components/ui';
 import { kindIcons, leaveTypeIcons } from '@/constants/form-look';
 import { useFormat } from '@/hooks/use-format';
 import { valuesOf, type Draft } from '@/lib/draft';
+import { formStep, joinFacts } from '@/lib/form-text';
 
 /** A form from the server, text that is only on this phone, or both. */
 export type OwnForm = { id: string; row: FormRow; local?: Draft } | { id: string; row?: undefined; local: Draft };
@@ -29,7 +30,7 @@ export function MyFormCard({ form }: { form: OwnForm }): ReactElement {
   const facts = isLeave
     ? [
         startDate && endDate ? format.dateRange(startDate, endDate) : t('myForms.noDates'),
-        days && t('common.workingDays', { count: days }),
+        days ? t('common.workingDays', { count: days }) : null,
       ]
     : [subject?.displayName, t(`words.category.${category}`), incidentDate && format.shortDate(incidentDate)];
 
@@ -45,12 +46,12 @@ export function MyFormCard({ form }: { form: OwnForm }): ReactElement {
             <StatusTag status={row?.status ?? 'draft'} />
           </Row>
           <Text variant="small" color="secondary">
-            {facts.filter(Boolean).join(' · ')}
+            {joinFacts(...facts)}
           </Text>
           {row && <Progress row={row} />}
           {local && <LocalTag draft={local} row={row} />}
-          {row?.flags.includes('needs_approver') && <Tag tone="danger" label={t('myForms.needsApprover')} />}
-          {row?.correction && <Tag tone="warning" label={t(`myForms.corrected.${row.correction}`)} />}
+          {row?.flags.includes('needs_approver') && <Tag tone="danger" label={t('detail.flag.needs_approver')} />}
+          {row?.correction && <Tag tone="warning" label={t(`detail.correction.${row.correction}`)} />}
         </View>
       </Row>
     </Card>
@@ -60,17 +61,17 @@ export function MyFormCard({ form }: { form: OwnForm }): ReactElement {
 function Progress({ row }: { row: FormRow }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { status, currentStepOrder, stepCount, submittedAt, createdAt, attachmentCount } = row;
+  const { status, stepCount, submittedAt, createdAt, attachmentCount } = row;
   const parts = [
     submittedAt
-      ? t('myForms.sent', { date: format.day(submittedAt) })
-      : t('myForms.begun', { date: format.day(createdAt) }),
-    status === 'pending' && stepCount > 1 && t('myForms.step', { step: currentStepOrder, total: stepCount }),
-    attachmentCount > 0 && t('myForms.files', { count: attachmentCount }),
+      ? t('detail.sent', { date: format.day(submittedAt) })
+      : t('detail.started', { date: format.day(createdAt) }),
+    status === 'pending' && stepCount > 1 && formStep(t, row),
+    attachmentCount > 0 && t('detail.files', { count: attachmentCount }),
   ];
   return (
     <Text variant="caption" color="muted">
-      {parts.filter(Boolean).join(' · ')}
+      {joinFacts(...parts)}
     </Text>
   );
 }
@@ -87,5 +88,5 @@ const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   texts: { flex: 1, gap: 4 },
   heading: { justifyContent: 'space-between', rowGap: 4 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

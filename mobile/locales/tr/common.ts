@@ -33,7 +33,7 @@ export const common: Wording<typeof en.common> = {
   offlineBanner: 'Çevrimdışısınız. Bu cihazda kayıtlı bilgiler gösteriliyor.',
   offlineAction: 'Çevrimdışısınız. Bu işlem için bağlantı gerekir.',
   discard: {
-    title: 'Değişiklikler silinsin mi?',
+    title: 'Kaydetmeden çıkılsın mı?',
     message: 'Burada yaptığınız değişiklikler kaydedilmedi.',
     confirm: 'Kaydetmeden çık',
     cancel: 'Düzenlemeye devam et',

@@ -6,17 +6,6 @@ export const myForms: Wording<typeof en.myForms> = {
   emptyHint: 'Talepleriniz ve durumları burada görünür.',
   createFirst: 'İlk izin talebinizi oluşturun',
   noDates: 'Tarih seçilmedi',
-  sent: 'Gönderim: {{date}}',
-  begun: 'Oluşturma: {{date}}',
-  step: 'Adım {{step}}/{{total}}',
-  files_one: '{{count}} ek',
-  files_other: '{{count}} ek',
-  needsApprover: 'Onaycı atanmalı',
   onDevice: 'Bu cihazda kayıtlı',
   twoVersions: 'İki ayrı yerde değişti',
-  corrected: {
-    shorten: 'Kısaltıldı',
-    recount: 'Yeniden hesaplandı',
-    cancel: 'İptal edildi',
-  },
 };

@@ -2,14 +2,14 @@ import type * as en from '../en';
 import type { Wording } from '../wording';
 
 export const profile: Wording<typeof en.profile> = {
-  balance: '{{year}} kalan yıllık izin',
+  balance: '{{year}} yıllık izin bakiyesi',
   used: 'Hak edilen {{total}}, kullanılan {{used}}',
   organisation: 'Kurum',
   unit: 'Birim',
   manager: 'Yönetici',
   login: 'Kullanıcı adı',
   standIns: 'Vekâletler',
-  standInsHint: 'Siz yokken yerinize kimin onay vereceği',
+  standInsHint: 'Siz yokken onay verecek kişiyi belirleyin',
   team: 'Ekibim',
   test: 'Deneme bildirimi göster',
   testTitle: 'Bu bir deneme bildirimidir',

@@ -8,7 +8,7 @@ export const signIn: Wording<typeof en.signIn> = {
   codeMissing: 'Kurum kodunuzu girin.',
   action: 'Giriş yap',
   demo: 'Örnek şirketi deneyin',
-  unknownCode: 'Bu kodla kayıtlı bir kurum yok. Kodu İK biriminizle kontrol edin.',
+  unknownCode: 'Bu kodla kayıtlı bir kurum yok. Kodu İK biriminizden teyit edin.',
   refused: 'Giriş yapılamadı. Tekrar deneyin veya İK biriminize başvurun.',
   blocked: 'Giriş sayfası açılamadı. Açılır pencerelere izin verip tekrar deneyin.',
   expired: 'Oturumunuz sona erdi. Yeniden giriş yapın; taslaklarınız saklanıyor.',

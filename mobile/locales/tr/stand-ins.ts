@@ -26,8 +26,8 @@ export const standIns: Wording<typeof en.standIns> = {
   endMessage: '{{name}}, {{dates}} tarihlerinde vekâleten karar veremeyecek.',
   ended: 'Vekâlet sonlandırıldı',
   offer: {
-    title: '{{dates}} tarihlerinde izinli',
-    message: 'Bu tarihlerde onaylara bakacak bir vekil yok.',
+    title: 'Onaylı izin: {{dates}}',
+    message: 'Bu tarihler için vekil atanmamış.',
     accept: 'Vekil seç',
     dismiss: 'Şimdi değil',
   },

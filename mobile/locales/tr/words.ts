@@ -65,8 +65,8 @@ export const words: Wording<typeof en.words> = {
     no_manager: 'Bu kademede yönetici yok.',
     manager_ineligible: 'Bu yönetici pasif veya formun tarafı.',
     hr_added: 'Adım atlanarak onay verilemeyeceği için İK eklendi.',
-    user_ineligible: "Belirtilen kişi pasif veya formun tarafı olduğu için İK'ya yönlendirildi.",
-    no_admin: "Uygun sistem yöneticisi olmadığı için İK'ya yönlendirildi.",
+    user_ineligible: 'Belirtilen kişi pasif veya formun tarafı olduğu için İK’ya yönlendirildi.',
+    no_admin: 'Uygun sistem yöneticisi olmadığı için İK’ya yönlendirildi.',
     no_hr: 'Uygun İK yetkilisi olmadığı için sistem yöneticilerine yönlendirildi.',
   },
 };

@@ -7,7 +7,6 @@ import { html, Markup } from './html';
 import { styles } from './styles';
 import { wording } from './wording';
 
-const productName = 'HR Approval';
 export const appScheme = new URL(oidcClients.native.redirectUri).protocol;
 
 // The pages work without it. It reveals a password, and drops the second half of a double tap.
@@ -64,6 +63,7 @@ export function languageOf(request: FastifyRequest, ...preferred: (string | unde
 
 /** Only a page that can be loaded again is `switchable` to the other language. */
 export function page(language: Language, title: string, content: Markup, { switchable = false } = {}): string {
+  const { productName } = wording[language];
   const other = language === 'tr' ? 'en' : 'tr';
   return html`<!doctype html>
     <html lang="${language}">
@@ -81,7 +81,7 @@ export function page(language: Language, title: string, content: Markup, { switc
             <rect width="28" height="28" rx="8" fill="currentColor" />
             <path d="m8 14.5 4 4 8-9" fill="none" stroke="#fff" stroke-width="2.6" stroke-linecap="round" />
           </svg>
-          <span lang="en">${productName}</span>
+          <span>${productName}</span>
           ${switchable && html`<a href="?lang=${other}" lang="${other}">${wording[other].languageName}</a>`}
         </header>
         <main>${content}</main>

@@ -8,7 +8,7 @@ export const styles = `
 @media (prefers-color-scheme: dark) {
   :root {
     --background: #040404; --surface: #1a1a1a; --raised: #242424; --text: #ecedee; --secondary: #b4b4b9;
-    --muted: #a3a3a3; --rule: #212121; --accent: #ec8f66; --danger: #f98a8a; --danger-fill: #f871712e;
+    --muted: #a3a3a3; --rule: #353535; --accent: #ec8f66; --danger: #f98a8a; --danger-fill: #f871712e;
   }
 }
 * { box-sizing: border-box; margin: 0; }

@@ -5,6 +5,7 @@ import { passwordLength } from '../passwords';
 const { min, max } = passwordLength;
 
 const en = {
+  productName: 'HR Approval',
   languageName: 'English',
   signIn: 'Sign in',
   code: 'Organisation code',
@@ -47,6 +48,7 @@ const en = {
 };
 
 const tr: typeof en = {
+  productName: 'İK Onay',
   languageName: 'Türkçe',
   signIn: 'Giriş yap',
   code: 'Kurum kodu',
@@ -54,7 +56,7 @@ const tr: typeof en = {
   password: 'Şifre',
   show: 'Göster',
   hide: 'Gizle',
-  forgotten: 'Şifrenizi mi unuttunuz? İK yöneticinizden yeni bir bağlantı isteyin.',
+  forgotten: 'Şifrenizi mi unuttunuz? İK biriminizden yeni bir bağlantı isteyin.',
   faults: {
     unknownCode: 'Bu koda sahip bir kurum bulunamadı. Kurum kodunuzu İK’dan öğrenebilirsiniz.',
     incomplete: 'Sicil numaranızı veya e-postanızı ve şifrenizi girin.',
@@ -82,7 +84,7 @@ const tr: typeof en = {
     failed: { title: 'Bir sorun oluştu', body: 'Geri dönüp biraz sonra tekrar deneyin.' },
     deadLink: {
       title: 'Bu bağlantı artık geçerli değil',
-      body: 'Bağlantı daha önce kullanılmış veya süresi dolmuş. Şifrenizi belirlediyseniz giriş yapabilirsiniz. Belirlemediyseniz İK yöneticinizden yeni bir bağlantı isteyin.',
+      body: 'Bağlantı daha önce kullanılmış veya süresi dolmuş. Şifrenizi belirlediyseniz giriş yapabilirsiniz. Belirlemediyseniz İK biriminizden yeni bir bağlantı isteyin.',
     },
   },
 };
