@@ -48,7 +48,7 @@ const dark: Palette = {
   text: '#ECEDEE',
   secondary: '#B4B4B9',
   muted: '#A3A3A3',
-  rule: '#2A2A2A',
+  rule: '#353535',
   scrim: '#000000B3',
   pressed: '#ECEDEE0F',
   neutral: '#C4C4C9',

@@ -58,9 +58,7 @@ function AttachmentRow({ attachment, deletable }: { attachment: Attachment; dele
         <Row gap="md" style={styles.file}>
           <Thumbnail attachment={attachment} />
           <View style={styles.fill}>
-            <Text weight="medium" numberOfLines={2}>
-              {name}
-            </Text>
+            <Text weight="medium">{name}</Text>
             <Text variant="small" color="muted">
               {attachmentTypes[mimeType]?.[0]?.toUpperCase()} · {size}
             </Text>

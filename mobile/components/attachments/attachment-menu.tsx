@@ -35,7 +35,7 @@ export function AttachmentMenu({ attachment, deletable, onOpen, onClose }: Attac
   const question = (
     <>
       <FailureNotice error={remove.error} />
-      <Row style={{ alignItems: 'stretch' }}>
+      <Row wrap>
         <Button grow variant="soft" tone="neutral" label={t('common.cancel')} onPress={onClose} />
         <Button
           grow

@@ -28,9 +28,7 @@ export function UploadRows({ uploads, onRetry, onRemove }: UploadRowsProps): Rea
       <Row gap="md">
         <FileTile mimeType={mimeType} />
         <Column gap="xs" style={styles.fill}>
-          <Text weight="medium" numberOfLines={2}>
-            {name}
-          </Text>
+          <Text weight="medium">{name}</Text>
           {error ? (
             <Text variant="small" color="danger" role="alert">
               {problemText(error)}

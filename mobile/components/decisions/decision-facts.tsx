@@ -1,5 +1,5 @@
 import type { Absence } from '@hr-approval/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,7 +33,7 @@ function figuresOf(form: KnownForm): { balanceAfter: number | null; teamAway: nu
 }
 
 /** What an approver weighs: the balance afterwards, the team, and whatever is unusual. */
-export function DecisionFacts({ form }: { form: KnownForm }): ReactElement {
+export function DecisionFacts({ form, children }: { form: KnownForm; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { balanceAfter, teamAway, teamAsked = 0 } = figuresOf(form);
@@ -62,6 +62,7 @@ export function DecisionFacts({ form }: { form: KnownForm }): ReactElement {
       {form.onBehalfOf && (
         <Fact icon="swap-horiz" tone="info" text={t('detail.onBehalfOf', { name: form.onBehalfOf.displayName })} />
       )}
+      {children}
     </View>
   );
 }
@@ -69,5 +70,5 @@ export function DecisionFacts({ form }: { form: KnownForm }): ReactElement {
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -23,9 +23,12 @@ export function DecisionSheet(props: DecisionSheetProps): ReactElement {
     <ActionSheet {...props} disabled={unread} prepare={() => ({ route: 'decide', body: { action } })}>
       <Card>
         <FormSummary form={form} />
-        {approving && form.status === 'pending' && <DecisionFacts form={form} />}
-        {approving && form.attachmentCount > 0 && (
-          <Fact icon="attach-file" text={t('detail.files', { count: form.attachmentCount })} />
+        {approving && form.status === 'pending' && (
+          <DecisionFacts form={form}>
+            {form.attachmentCount > 0 && (
+              <Fact icon="attach-file" text={t('detail.files', { count: form.attachmentCount })} />
+            )}
+          </DecisionFacts>
         )}
         {approving && statement !== '' && <LongText text={statement} />}
         {unread && <ResourceState resource={open} />}

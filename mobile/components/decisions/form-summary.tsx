@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   },
   gistLine: { flexDirection: 'row', alignItems: 'center' },
   gist: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  shrinks: { flexShrink: 1 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  shrinks: { flexShrink: 1, minWidth: 0 },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

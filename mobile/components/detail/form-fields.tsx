@@ -82,6 +82,7 @@ function IncidentFields({ data, subjectName }: { data: DisciplinaryData; subject
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, rowGap: space.lg },
-  half: { width: '50%', paddingRight: space.sm },
+  // A long name or large text takes a line of its own.
+  half: { minWidth: '50%', maxWidth: '100%', paddingRight: space.md },
   whole: { width: '100%' },
 });

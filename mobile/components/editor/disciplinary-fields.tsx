@@ -4,8 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, InlineNotice, PersonPicker, PressField, SelectField, TextField } from '@/components/ui';
-import { useMe } from '@/hooks/use-me';
-import { todayIn } from '@/lib/calendar-date';
+import { useToday } from '@/hooks/use-today';
 import type { DraftValues } from '@/lib/draft';
 
 interface DisciplinaryFieldsProps {
@@ -16,7 +15,7 @@ interface DisciplinaryFieldsProps {
 
 export function DisciplinaryFields({ control, subjectLocked }: DisciplinaryFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const today = todayIn(useMe().organisation.timezone);
+  const today = useToday();
   const [picking, setPicking] = useState(false);
   const subject = useController({ control, name: 'subject' });
   const date = useController({ control, name: 'incidentDate' });

@@ -117,13 +117,13 @@ export function FormEditor({ start, formTypes }: { start: Draft; formTypes: Form
   const saveError = editor.unsaved && !save.error?.retryable ? null : save.error;
   const footer = (
     <>
-      <OfflineNotice message={t('editor.offline')} />
+      {!blocker && <OfflineNotice message={t('editor.offline')} />}
       {fileFailed && online && <InlineNotice tone="warning" message={t('attachments.unsent')} />}
       <FailureNotice
         error={(online && saveError) || blocker}
         onRetry={intent === 'submit' ? submit : () => run('save')}
       />
-      <Row style={{ alignItems: 'stretch' }}>
+      <Row>
         <Button
           grow
           variant="outline"

@@ -8,7 +8,7 @@ import { leaveTypeIcons } from '@/constants/form-look';
 import { useFormat } from '@/hooks/use-format';
 import type { LeaveCount } from '@/hooks/use-leave-count';
 import { useMe } from '@/hooks/use-me';
-import { todayIn } from '@/lib/calendar-date';
+import { useToday } from '@/hooks/use-today';
 
 interface LeaveSummaryProps {
   leaveType: LeaveType;
@@ -28,7 +28,7 @@ export function LeaveSummary({ leaveType, count, preview }: LeaveSummaryProps): 
     return t('editor.balanceAfter', { year, before: format.number(before), after: format.days(after) });
   }
 
-  const thisYear = yearOf(todayIn(me.organisation.timezone));
+  const thisYear = yearOf(useToday());
   const lines = count.balances.map(({ year, before, after }) => balanceLine(year, before, after));
   if (leaveType !== 'annual') lines.push(t('editor.notCharged'));
   else if (!lines.length) lines.push(balanceLine(thisYear, remainingDays(me.balances, thisYear), null));

@@ -1,23 +1,19 @@
 import { yearOf, type YearBalance } from '@hr-approval/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card, Text } from '@/components/ui';
-import { radii, space } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { Card, ProgressBar, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
-import { todayIn } from '@/lib/calendar-date';
+import { useToday } from '@/hooks/use-today';
 
 const leftOf = (balance: YearBalance): number => balance.annualEntitled - balance.annualUsed;
 
 export function BalanceCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const colors = useColors();
-  const { balances, organisation } = useMe();
-  const year = yearOf(todayIn(organisation.timezone));
+  const { balances } = useMe();
+  const year = yearOf(useToday());
   const current = balances.find((balance) => balance.year === year);
   const next = balances.find((balance) => balance.year === year + 1);
   const shareLeft = current?.annualEntitled ? leftOf(current) / current.annualEntitled : 0;
@@ -30,9 +26,7 @@ export function BalanceCard(): ReactElement {
       {current ? (
         <>
           <Text variant="display">{format.days(leftOf(current))}</Text>
-          <View style={[styles.track, { backgroundColor: colors.soft.neutral }]}>
-            <View style={{ flex: 1, width: `${shareLeft * 100}%`, backgroundColor: colors.accent }} />
-          </View>
+          <ProgressBar label={t('profile.balance', { year })} value={Math.max(shareLeft, 0)} />
           <Text variant="small" color="muted">
             {t('profile.used', { used: format.number(current.annualUsed), total: format.days(current.annualEntitled) })}
           </Text>
@@ -48,7 +42,3 @@ export function BalanceCard(): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: space.sm, borderRadius: radii.pill, overflow: 'hidden' },
-});

@@ -1,11 +1,11 @@
 import { signInEndpoints } from '@hr-approval/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguagePills } from '@/components/shell/language-pills';
-import { Button, Column, IconTile, InlineNotice, showToast, Text, TextField } from '@/components/ui';
+import { Button, Column, IconTile, InlineNotice, ScrollArea, showToast, Text, TextField } from '@/components/ui';
 import { column, space } from '@/constants/theme';
 import { useFormat, useProblemText } from '@/hooks/use-format';
 import { useResource } from '@/hooks/use-resource';
@@ -51,10 +51,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + space.lg }]}
-    >
+    <ScrollArea contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + space.lg }]}>
       <Column gap="xxl" style={styles.form}>
         <Column>
           <IconTile name="fact-check" size={56} />
@@ -93,7 +90,7 @@ export function SignInScreen(): ReactElement {
       <View style={styles.languages}>
         <LanguagePills onChange={(chosen) => usePreferencesStore.setState({ language: chosen })} />
       </View>
-    </ScrollView>
+    </ScrollArea>
   );
 }
 

@@ -21,7 +21,7 @@ interface ButtonProps {
   loading?: boolean;
   disabled?: boolean;
   compact?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares a row with one neighbour. In a row that wraps, they stack when their labels do not fit. */
   grow?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -85,7 +85,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   button: { borderRadius: radii.sm, justifyContent: 'center' },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '40%', alignSelf: 'stretch' },
   disabled: { opacity: 0.45 },
   content: {
     minHeight: sizes.control,
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   compact: { minHeight: sizes.touch, gap: space.xs },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   iconButton: {
     width: sizes.touch,
     height: sizes.touch,

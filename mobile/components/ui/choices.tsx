@@ -90,28 +90,36 @@ export function FilterPills<Value>(props: ChoicesProps<Value> & { wrap?: boolean
   );
 }
 
+/** The row scrolls sideways when large text leaves no room for all. */
 export function TextTabs<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactElement {
   const colors = useColors();
   const caption = useCaption();
   return (
-    <View role="tablist" aria-label={label} style={[styles.tabs, { borderColor: colors.rule }]}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => onChange(option.value)}
-            style={[styles.tab, { borderColor: selected ? colors.accent : 'transparent' }]}
-          >
-            <Text weight={selected ? 'semibold' : 'medium'} color={selected ? 'brand' : 'muted'} centered>
-              {caption(option)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.tabsRoom}
+    >
+      <View role="tablist" aria-label={label} style={[styles.tabs, { borderColor: colors.rule }]}>
+        {options.map((option) => {
+          const selected = option.value === value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => onChange(option.value)}
+              style={[styles.tab, { borderColor: selected ? colors.accent : 'transparent' }]}
+            >
+              <Text weight={selected ? 'semibold' : 'medium'} color={selected ? 'brand' : 'muted'} centered>
+                {caption(option)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
   );
 }
 
@@ -121,9 +129,9 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   pillTarget: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center', borderRadius: radii.pill },
   pill: { paddingHorizontal: space.md, paddingVertical: 6, borderRadius: radii.pill, borderWidth: 1 },
-  tabs: { flexDirection: 'row', borderBottomWidth: 1 },
+  tabsRoom: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row', borderBottomWidth: 1 },
   tab: {
-    flexShrink: 1,
     minHeight: sizes.touch,
     justifyContent: 'center',
     paddingHorizontal: space.md,

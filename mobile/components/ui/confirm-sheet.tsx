@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
 import type { LeaveGuard } from '@/hooks/use-leave-guard';
@@ -38,7 +37,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
     <>
       {props.notice}
       <FailureNotice error={error} />
-      <Row style={styles.buttons}>
+      <Row wrap>
         <Button grow variant="soft" tone="neutral" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
         <Button
           grow
@@ -74,7 +73,3 @@ export function DiscardSheet({ guard }: { guard: LeaveGuard }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { alignItems: 'stretch' },
-});

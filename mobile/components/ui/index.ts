@@ -13,6 +13,7 @@ export { PersonPicker } from './person-picker';
 export { ProgressBar } from './progress-bar';
 export { LabelledValue, RuledRow, ToggleRow } from './rows';
 export { goBack, InnerScreen, TabScreen } from './screen';
+export { ScrollArea } from './scroll-area';
 export { SelectField } from './select-field';
 export { Sheet } from './sheet';
 export { EmptyState, ErrorState, LoadingState, NoMatches, ResourceState } from './states';

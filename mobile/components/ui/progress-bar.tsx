@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
 import { radii } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -7,22 +8,20 @@ import { useColors } from '@/hooks/use-colors';
 /** `value` runs from 0 to 1. */
 export function ProgressBar({ label, value }: { label: string; value: number }): ReactElement {
   const colors = useColors();
-  const percent = Math.round(value * 100);
+  // In a browser, Paper's bar fills its parent's height and does not state its value.
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.soft.neutral }]}
-    >
-      <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors.accent }]} />
+    <View style={styles.track}>
+      <PaperProgressBar
+        aria-label={label}
+        aria-valuenow={Math.round(value * 100)}
+        progress={value}
+        color={colors.accent}
+        style={styles.track}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: radii.pill, overflow: 'hidden' },
+  track: { height: 6, borderRadius: radii.pill },
 });

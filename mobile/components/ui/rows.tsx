@@ -100,9 +100,14 @@ export function ToggleRow({
         <RowText label={label} hint={hint} />
         {control === 'switch' && (
           <View
-            style={[styles.track, value && styles.trackOn, { backgroundColor: value ? colors.filled : colors.muted }]}
+            style={[
+              styles.track,
+              value
+                ? [styles.trackOn, { backgroundColor: colors.filled, borderColor: colors.filled }]
+                : { borderColor: colors.muted },
+            ]}
           >
-            <View style={[styles.thumb, { backgroundColor: colors.onFilled }]} />
+            <View style={[styles.thumb, { backgroundColor: value ? colors.onFilled : colors.muted }]} />
           </View>
         )}
       </View>
@@ -133,8 +138,8 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
   text: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
-  track: { width: 48, padding: 3, borderRadius: radii.pill },
+  track: { width: 48, padding: 3, borderWidth: 1, borderRadius: radii.pill },
   trackOn: { alignItems: 'flex-end' },
-  thumb: { width: 22, height: 22, borderRadius: radii.pill },
+  thumb: { width: 20, height: 20, borderRadius: radii.pill },
   labelled: { gap: 2 },
 });

@@ -1,7 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { column, sizes, space } from '@/constants/theme';
@@ -9,6 +9,8 @@ import { useColors } from '@/hooks/use-colors';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 
 import { IconButton } from './button';
+import { PinnedFoot } from './pinned-foot';
+import { ScrollArea } from './scroll-area';
 import { Text } from './text';
 
 interface ScreenProps {
@@ -20,7 +22,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the content is a `PagedList`, or scrolls by itself in another way. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onRefresh?(): Promise<unknown>;
   children?: ReactNode;
 }
@@ -58,22 +60,21 @@ function Scaffold(props: ScreenProps & { header: ReactNode; bottomInset: number 
     >
       {header}
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
-          keyboardShouldPersistTaps="handled"
+        <ScrollArea
+          scrollRef={scrollRef}
+          style={styles.fill}
           refreshControl={refreshControl}
           contentContainerStyle={styles.content}
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footerRule, { borderColor: colors.rule }]}>
-          <View style={styles.footer}>{footer}</View>
-        </View>
+        <PinnedFoot ruled style={styles.footer}>
+          {footer}
+        </PinnedFoot>
       ) : null}
     </View>
   );
@@ -142,6 +143,5 @@ const styles = StyleSheet.create({
   innerHeader: { minHeight: 56, paddingLeft: space.xs, paddingRight: space.sm, paddingVertical: space.xs },
   headerRule: { borderBottomWidth: 1 },
   content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg },
-  footerRule: { borderTopWidth: 1 },
-  footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  footer: { maxHeight: '50%' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -7,25 +7,40 @@ import {
   PanResponder,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
-import { column, radii, space } from '@/constants/theme';
+import { column, radii, sizes, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 
 import { IconButton } from './button';
+import { PinnedFoot } from './pinned-foot';
+import { ScrollArea } from './scroll-area';
 import { Text } from './text';
 
 const entryOffset = 80;
 const closingDrag = 80;
 
+const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** Whether another sheet has opened over this one. A browser would still read the lower one out, as no dialog at all. */
+function useCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return useOpenSheets(({ ids }) => ids.slice(0, -1).includes(id));
+}
+
 interface SheetProps {
   visible: boolean;
   title: string;
+  /** Scrolls with the content, to leave room above the keyboard. */
   subtitle?: string;
   onClose(): void;
   children?: ReactNode;
@@ -45,6 +60,8 @@ function OpenSheet({ title, subtitle, onClose, children, footer, tall }: Omit<Sh
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
+  const covered = useCovered() && Platform.OS === 'web';
+  const [overflows, setOverflows] = useState(false);
   const [offset] = useState(() => new Animated.Value(entryOffset));
 
   useEffect(() => settle(offset), [offset]);
@@ -59,8 +76,16 @@ function OpenSheet({ title, subtitle, onClose, children, footer, tall }: Omit<Sh
     },
   });
 
+  const lead = subtitle ? <Text color="secondary">{subtitle}</Text> : null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={covered}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <Pressable
           aria-hidden
@@ -73,29 +98,42 @@ function OpenSheet({ title, subtitle, onClose, children, footer, tall }: Omit<Sh
             styles.sheet,
             tall && styles.tall,
             { backgroundColor: colors.surface, transform: [{ translateY: offset }] },
-            { paddingBottom: space.lg + (keyboardOpen ? 0 : insets.bottom) },
+            { paddingBottom: space.xs + (keyboardOpen ? 0 : insets.bottom) },
           ]}
         >
           <View {...drag.panHandlers} style={styles.grip}>
             <View style={[styles.handle, { backgroundColor: colors.muted }]} />
             <View style={styles.header}>
-              <View style={styles.titles}>
-                <Text variant="title" role="heading" aria-level={2}>
-                  {title}
-                </Text>
-                {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
-              </View>
+              <Text
+                variant="title"
+                role="heading"
+                aria-level={2}
+                numberOfLines={4}
+                maxFontSizeMultiplier={1.5}
+                style={styles.title}
+              >
+                {title}
+              </Text>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
           </View>
           {tall ? (
-            <View style={styles.tall}>{children}</View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <View style={styles.tall}>
+              {lead && <View style={styles.content}>{lead}</View>}
               {children}
-            </ScrollView>
+            </View>
+          ) : (
+            <ScrollArea
+              tabIndex={overflows && Platform.OS === 'web' ? 0 : undefined}
+              onOverflow={setOverflows}
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
+              {lead}
+              {children}
+            </ScrollArea>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <PinnedFoot ruled={overflows}>{footer}</PinnedFoot> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -117,7 +155,8 @@ const styles = StyleSheet.create({
   grip: { ...browserDrag, paddingTop: space.sm },
   handle: { alignSelf: 'center', width: 44, height: 4, borderRadius: radii.pill, opacity: 0.6 },
   header: { flexDirection: 'row', paddingLeft: space.lg, paddingRight: space.xs },
-  titles: { flex: 1, gap: space.xs, paddingVertical: space.sm },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
+  title: { flex: 1, minWidth: 0, paddingVertical: space.sm },
+  // Gives up its height before the footer does.
+  scroller: { flexShrink: 10_000, minHeight: sizes.control },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -8,11 +8,15 @@ import { useColors } from '@/hooks/use-colors';
 import { IconButton } from './button';
 import { FieldFrame, useFieldBox, type FieldProps } from './field-frame';
 import { Icon } from './icon';
+import { useFieldFocus } from './scroll-area';
 
 export function TextField(props: FieldProps & Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> }): ReactElement {
-  const { label, error, hint, disabled, style, ...input } = props;
+  const { label, error, hint, disabled, style, ref, ...input } = props;
   const colors = useColors();
   const box = useFieldBox(props);
+  const reportFocus = useFieldFocus();
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current as TextInput);
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
       <TextInput
@@ -21,6 +25,15 @@ export function TextField(props: FieldProps & Omit<TextInputProps, 'style'> & { 
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
         {...input}
+        ref={field}
+        onFocus={(event) => {
+          reportFocus(field);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          reportFocus(null);
+          input.onBlur?.(event);
+        }}
         style={[box, styles.input, input.multiline && styles.multiline, { color: colors.text }]}
       />
     </FieldFrame>
