@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { StandInOffer } from '@/components/stand-ins/stand-in-offer';
 import { Button, PagedList, TabScreen, TextTabs } from '@/components/ui';
 import { column, space } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDebounced } from '@/hooks/use-debounced';
 import { usePagedList } from '@/hooks/use-paged-list';
 import { useResource } from '@/hooks/use-resource';
@@ -42,6 +43,7 @@ export function InboxScreen(): ReactElement {
   const [approving, setApproving] = useState<FormRow | FormRow[] | null>(null);
   /** The version at which each form was approved from here, so that its row leaves before the list is read again. */
   const [approvedAt, setApprovedAt] = useState<Record<string, number>>({});
+  useAndroidBack(selection ? () => setSelection(null) : undefined);
 
   const waiting = tab === 'inbox';
   const rows = waiting ? list.items.filter(({ id, version }) => version > (approvedAt[id] ?? -1)) : list.items;

@@ -17,6 +17,7 @@ import {
   SearchField,
   Text,
 } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDebounced } from '@/hooks/use-debounced';
 import { usePagedList } from '@/hooks/use-paged-list';
 import { usePeopleSelection } from '@/hooks/use-people-selection';
@@ -68,6 +69,7 @@ export function PeopleScreen(): ReactElement {
     setSelecting(false);
     selection.clear();
   };
+  useAndroidBack(selecting ? stopSelecting : undefined);
   const showEveryone = (): void => {
     setText('');
     setRole('employee');

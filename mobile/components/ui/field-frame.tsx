@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radii, sizes, space } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useSpoken } from '@/hooks/use-spoken';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -25,6 +26,7 @@ export function FieldFrame({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useSpoken(error && `${label}: ${error}`);
   return (
     <View style={[styles.frame, style]}>
       <Text variant="small" weight="medium" color="secondary">

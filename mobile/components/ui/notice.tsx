@@ -8,6 +8,7 @@ import { radii, space, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useProblemText } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
+import { useSpoken } from '@/hooks/use-spoken';
 import { ApiFailure } from '@/lib/api-failure';
 
 import { Button, IconButton } from './button';
@@ -43,6 +44,7 @@ export function InlineNotice({
   children,
 }: InlineNoticeProps): ReactElement {
   const colors = useColors();
+  useSpoken(tone === 'danger' ? message : null);
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: colors.soft[tone] }]}>
       <Icon name={icon ?? toneIcons[tone]} color={tone} />

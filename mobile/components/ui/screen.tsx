@@ -5,6 +5,7 @@ import { Platform, RefreshControl, StyleSheet, View, type ScrollView } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { column, sizes, space } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useColors } from '@/hooks/use-colors';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 
@@ -111,15 +112,16 @@ export function TabScreen(props: ScreenProps): ReactElement {
 }
 
 /** A screen that opens over the tabs, with a way back. */
-export function InnerScreen({ onBack = goBack, ...props }: ScreenProps & { onBack?(): void }): ReactElement {
+export function InnerScreen({ onBack, ...props }: ScreenProps & { onBack?(): void }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
+  useAndroidBack(onBack);
   const header = (
     <View style={[styles.headerRule, { borderColor: colors.rule }]}>
       <View style={[styles.header, styles.innerHeader]}>
-        <IconButton icon="chevron-left" size={30} color="accent" label={t('common.back')} onPress={onBack} />
+        <IconButton icon="chevron-left" size={30} color="accent" label={t('common.back')} onPress={onBack ?? goBack} />
         <Titles title={props.title} subtitle={props.subtitle} />
         {props.actions}
       </View>

@@ -27,7 +27,8 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
 
   const picker = (
     <Picker
-      aria-label={field.label}
+      // The native pickers ignore `aria-label`.
+      accessibilityLabel={field.label}
       enabled={!field.disabled}
       mode="dropdown"
       selectedValue={value}

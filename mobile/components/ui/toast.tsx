@@ -15,18 +15,26 @@ const alertTypes = {
   info: ALERT_TYPE.INFO,
 };
 
-export const hideToast = (): void => Toast.hide();
+// The library's own countdown runs on when one toast replaces another, and would cut the second short.
+let countdown: ReturnType<typeof setTimeout> | undefined;
+
+export function hideToast(): void {
+  clearTimeout(countdown);
+  Toast.hide();
+}
 
 /** A toast lies under an open sheet, so a sheet shows its own errors. */
 export function showToast({ tone, title, detail, onPress }: ToastMessage): void {
   if (tone === 'success') haptics.success();
   if (tone === 'danger') haptics.error();
   AccessibilityInfo.announceForAccessibility(detail ? `${title} ${detail}` : title);
+  clearTimeout(countdown);
+  countdown = setTimeout(hideToast, toastDurationMs);
   Toast.show({
     type: alertTypes[tone],
     title,
     textBody: detail,
-    autoClose: toastDurationMs,
+    autoClose: false,
     onPress() {
       hideToast();
       onPress?.();
