@@ -285,6 +285,9 @@ describe('the lists', () => {
     });
     expect((await boss.call(formEndpoints.list, { query: { inbox: '1', q: ' isik ' } })).items).toHaveLength(2);
     expect((await admin.call(formEndpoints.list, { query: { all: '1', q: 'CAGRI' } })).items).toHaveLength(2);
+    expect((await admin.call(formEndpoints.list, { query: { all: '1', limit: 1 } })).items).toMatchObject([
+      { currentApprovers: [{ id: boss.id }] },
+    ]);
     expect((await boss.attempt(formEndpoints.list, { query: { all: '1' } })).status).toBe(403);
     expect((await other.call(formEndpoints.list, { query: { mine: '1', requesterId: light.id } })).items).toMatchObject(
       [{ id: later.id }],

@@ -88,6 +88,8 @@ const formRowSchema = formHeaderSchema
     teamAway: z.int().nullable(),
     /** "Decided by me" only. */
     myDecision: z.object({ action: z.enum(decisionActions), at: instantSchema }).nullable(),
+    /** "All forms" only. */
+    currentApprovers: z.array(personRefSchema).optional(),
   })
   .and(formContentSchema);
 export type FormRow = z.infer<typeof formRowSchema>;

@@ -1,4 +1,12 @@
-import { attentionKinds, formEndpoints, formKinds, formStatuses, type FormKind, type FormRow } from '@hr-approval/core';
+import {
+  attentionKinds,
+  formEndpoints,
+  formKinds,
+  formStatuses,
+  oversightEndpoints,
+  type FormKind,
+  type FormRow,
+} from '@hr-approval/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +29,9 @@ import { space } from '@/constants/theme';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useFormat } from '@/hooks/use-format';
 import { usePagedList } from '@/hooks/use-paged-list';
+import { useResource } from '@/hooks/use-resource';
 import { formAge, formStep, joinFacts } from '@/lib/form-text';
+import { stepApprovers } from '@/lib/step-text';
 
 // A draft is its requester's alone.
 const statuses = formStatuses.filter((status) => status !== 'draft');
@@ -35,6 +45,8 @@ export function AllFormsScreen(): ReactElement {
   const [text, setText] = useState('');
   const q = useDebounced(text.trim());
   const list = usePagedList(formEndpoints.list, { query: { all: '1', attention, status, kind, q } });
+  const counts = useResource(oversightEndpoints.overview, {}).data?.forms;
+  const troubles = attentionKinds.filter((name) => name === attention || counts?.[name]);
 
   function clear(): void {
     setAttention(undefined);
@@ -66,7 +78,7 @@ export function AllFormsScreen(): ReactElement {
           onChange={setStatus}
         />
         <View role="group" aria-label={t('admin.attention.title')} style={styles.attention}>
-          {attentionKinds.map((name) => (
+          {troubles.map((name) => (
             <Pill
               key={name}
               label={t(`admin.forms.attention.${name}`)}
@@ -99,12 +111,19 @@ export function AllFormsScreen(): ReactElement {
 function FormCard({ row }: { row: FormRow }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { currentApprovers: approvers = [] } = row;
   return (
     <Card testID="any-form" onPress={() => router.push(`/form/${row.id}`)}>
       <FormSummary form={row} status={<StatusTag status={row.status} />}>
         <Text variant="caption" color="muted">
           {joinFacts(formAge(t, format, row), formStep(t, row))}
         </Text>
+        {approvers.length > 0 && (
+          <Fact
+            icon="hourglass-empty"
+            text={t('timeline.waitingFor', { names: stepApprovers(t, { approvers, skipped: false }) })}
+          />
+        )}
         {row.flags.map((flag) => (
           <Fact key={flag} icon="warning-amber" tone="warning" text={t(`detail.flag.${flag}`)} />
         ))}

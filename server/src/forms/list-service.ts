@@ -40,5 +40,7 @@ export async function listForms(scope: Scope, query: FormListQuery): Promise<Pag
     mine ? { ...query, requesterId: scope.caller.id } : query,
     decodeCursor(cursor, idSchema),
   );
-  return toPage(rows, limit, ({ id }) => id, plainRow);
+  const overseenRow = (row: OutlineRow): FormRow =>
+    Object.assign(plainRow(row), { currentApprovers: row.waiting?.step.approvers ?? [] });
+  return toPage(rows, limit, ({ id }) => id, all ? overseenRow : plainRow);
 }
