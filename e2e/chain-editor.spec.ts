@@ -1,17 +1,8 @@
 import { chainEndpoints, formEndpoints, peopleEndpoints, type StepRule } from '@hr-approval/core';
 
 import type { Person, TestServer } from '../server/test/support';
-import { expect, expectAccessible, openTab, shown, test } from './support';
-import {
-  addPersonStep,
-  button,
-  dragStep,
-  pickIn,
-  saveChain,
-  sentence,
-  sheet,
-  slideFinger,
-} from './support/chain-editor';
+import { button, expect, expectAccessible, openTab, sheet, shown, test } from './support';
+import { addPersonStep, dragStep, pickIn, saveChain, sentence, slideFinger } from './support/chain-editor';
 
 const manager: StepRule = { resolver: 'manager' };
 const hr: StepRule = { resolver: 'role', roleName: 'hr' };
@@ -196,7 +187,7 @@ test('an old version is restored, once someone has taken the place of a leaver i
 
   await button(page, 'Saved versions').click();
   await expect(sheet(page, 'Saved versions')).toContainText(
-    /Version 2\s*Can Eren.*Step 2 added: Deniz Acar.*Step 2 removed: Anyone in HR/,
+    /Version 2.*Can Eren.*Step 2 added: Deniz Acar.*Step 2 removed: Anyone in HR/,
   );
   await expectAccessible(page);
   await button(page, 'Restore version 2').click();
@@ -230,6 +221,6 @@ test('in Turkish on a small phone, a disciplinary chain keeps its subject out', 
   await expect(page.getByRole('checkbox')).toHaveCount(0);
   await pickIn(page, 'Talep sahibi', 'Selin Aksoy');
   await pickIn(page, 'İlgili çalışan', 'Elif Demir');
-  await expect(page.getByRole('list', { name: 'Kimler onaylardı' })).toContainText('Ada Yalın veya Can Eren');
+  await expect(page.getByRole('list', { name: 'Onaylayacak kişiler' })).toContainText('Ada Yalın veya Can Eren');
   await expectAccessible(page);
 });

@@ -14,6 +14,7 @@ import {
   formStatus,
   inboxRows,
   openTab,
+  row,
   sheet,
   shown,
   startAppServer,
@@ -66,8 +67,6 @@ async function join(page: Page, link: string, code: string, login: string) {
   return page;
 }
 
-const row = (page: Page, start: string) => page.getByRole('button', { name: new RegExp(`^${start}`) });
-
 async function backToAdminHome(page: Page) {
   await expect(async () => {
     if (!page.url().endsWith('/admin')) await button(page, 'Back').click();
@@ -110,7 +109,7 @@ test('a new organisation is set up from a file, and its first form follows the c
     await expectAccessible(page);
     await row(page, 'Add your people').click();
     await expect(shown(page, 'You are the only one here so far')).toBeVisible();
-    await button(page, 'Import from a file').last().click();
+    await button(page, 'Import from a file').click();
     await pickFiles(page, 'Choose a file', { 'staff.csv': staffFile() });
     await button(page, 'Import 107 people').click();
     await expect(shown(page, 'New people cannot sign in until you invite them')).toBeVisible();

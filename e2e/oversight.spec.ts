@@ -1,7 +1,7 @@
 import { calendarEndpoints, entitlementEndpoints, formEndpoints, peopleEndpoints } from '@hr-approval/core';
 
-import { expect, expectAccessible, openTab, shown, test } from './support';
-import { button, pickIn, sheet } from './support/chain-editor';
+import { button, expect, expectAccessible, openTab, row, sheet, shown, test } from './support';
+import { pickIn } from './support/chain-editor';
 
 test.beforeEach(({ server }) => server.setClock('2027-03-01T09:00:00Z'));
 
@@ -25,21 +25,22 @@ test('Admin home leads to each thing that needs attention', async ({ server, new
   await submit({ leaveType: 'sick', startDate: '2027-05-03', endDate: '2027-05-03' });
   const page = await signIn(people.admin, { path: '/admin' });
   const visit = async (task: string, arrival: string) => {
-    await button(page, task).click();
+    await row(page, task).click();
     await expect(shown(page, arrival).first()).toBeVisible();
     await button(page, 'Back').click();
   };
 
-  await expect(button(page, 'Nobody holds the HR role')).toBeVisible();
+  await expect(row(page, 'Nobody holds the HR role')).toBeVisible();
   await expectAccessible(page);
   await visit('Leaver is inactive but still in a chain', 'This person is inactive. Choose someone else.');
   await visit('1 person has no manager', 'Stray');
   await visit('1 person has no annual leave for 2027', 'Give them all one figure');
   await visit('2027 has no holidays', 'No holidays in 2027');
 
-  await button(page, '1 form is overdue').click();
+  await row(page, '1 form is overdue').click();
   const forms = page.getByTestId('any-form');
-  await expect(forms).toHaveText([/Worker.*Annual leave/]);
+  await expect(forms).toHaveText([/Worker.*Annual leave.*Waiting for Boss/]);
+  await expect(page.getByRole('checkbox')).toHaveText(['Overdue']);
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Disciplinary' }).click();
   await button(page, 'Clear the filters').click();
@@ -70,7 +71,7 @@ test('holidays and the counted week are edited, and pending leave follows', asyn
       .toMatchObject({ workingDays });
   const page = await signIn(people.admin, { path: '/admin', live: false });
 
-  await button(page, '2027 has no holidays').click();
+  await row(page, '2027 has no holidays').click();
   await button(page, "Add Turkey's public holidays").click();
   await expect(button(page, /Ramazan Bayramı arifesi.*Half day/)).toBeVisible();
   await expect(button(page, "Add Turkey's public holidays")).toBeHidden();
@@ -93,7 +94,7 @@ test('holidays and the counted week are edited, and pending leave follows', asyn
   await expectDays(4);
 
   await button(page, 'Back').click();
-  await expect(button(page, '2027 has no holidays')).toBeHidden();
+  await expect(row(page, '2027 has no holidays')).toBeHidden();
   await button(page, 'Week and reminders').click();
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
   const reminders = page.getByRole('textbox', { name: 'Working days before a reminder' });
@@ -120,7 +121,7 @@ test('the year is opened, gaps are filled, and one entitlement is set with a rea
   const page = await signIn(admin, { path: '/admin/entitlements' });
   const [days, reason] = ['Days of annual leave', 'Reason'].map((name) => page.getByRole('textbox', { name }));
 
-  await button(page, 'Open the year').click();
+  await row(page, 'Open the year').click();
   await page.getByRole('switch', { name: 'Move unused days forward' }).click();
   await page.getByRole('textbox', { name: 'At most, for each person' }).fill('4,5');
   await expect(shown(page, /^4.5$/)).toBeVisible();
@@ -128,7 +129,10 @@ test('the year is opened, gaps are filled, and one entitlement is set with a rea
   await button(page, 'Open 2027').click();
   await button(sheet(page, 'Open 2027?'), 'Open 2027').click();
   await expect(page).toHaveURL(/\/admin\/entitlements$/);
-  await button(page, 'Open the year').click();
+  await row(page, 'Open the year').click();
+  await expect(shown(page, 'To bring days over from 2026, turn on')).toBeVisible();
+  await page.getByRole('switch', { name: 'Move unused days forward' }).click();
+  await page.getByRole('textbox', { name: 'At most, for each person' }).fill('4,5');
   await expect(shown(page, 'There is nothing to copy or move.')).toBeVisible();
   await button(page, 'Back').click();
 

@@ -2,7 +2,7 @@ import { peopleEndpoints } from '@hr-approval/core';
 import type { Page } from '@playwright/test';
 
 import { approveBy, askLeave, inboxOf } from '../server/test/support';
-import { completeSignIn, expect, expectAccessible, shown, test } from './support';
+import { button, completeSignIn, expect, expectAccessible, row, sheet, shown, test } from './support';
 
 const people = {
   admin: { name: 'Aslı Demir', roles: ['admin' as const], manager: 'ceo' },
@@ -15,31 +15,26 @@ const people = {
   hr: { name: 'Hale Gür', roles: ['hr' as const] },
 };
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const card = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
-const sheet = (page: Page) => page.getByRole('dialog').last();
-const confirm = (page: Page, name: string) => sheet(page).getByRole('button', { name, exact: true }).click();
+const confirm = (page: Page, name: string) => button(sheet(page), name).click();
 const read = (admin, { id }) => admin.call(peopleEndpoints.get, { params: { id } });
 const ask = (company, person) => askLeave(company, person, '2031-03-03', '2031-03-03', { leaveType: 'unpaid' });
 
 async function pick(page: Page, field: string, name: string) {
-  await card(page, `${field}:`).click();
-  await sheet(page)
-    .getByRole('button', { name: new RegExp(`^${name}`) })
-    .click();
+  await row(page, `${field}:`).click();
+  await row(sheet(page), name).click();
 }
 
 test('search, role pills and filters narrow the list', async ({ newCompany, signIn }) => {
   const company = await newCompany({ people });
   const page = await signIn(company.people.admin, { path: '/admin/people?filter=no_manager' });
-  await expect(card(page, 'Hale Gür')).toBeVisible();
-  await expect(card(page, 'Cem Koç')).toBeHidden();
+  await expect(row(page, 'Hale Gür')).toBeVisible();
+  await expect(row(page, 'Cem Koç')).toBeHidden();
 
   await button(page, 'Remove the filter: No manager').click();
   await page.getByRole('radio', { name: 'Approver 3' }).click();
   await page.getByRole('searchbox').fill('ISIK');
   await expect(page.getByRole('radio', { name: 'All 1' })).toBeVisible();
-  await expect(card(page, 'Leyla Işık')).toBeVisible();
+  await expect(row(page, 'Leyla Işık')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Filters').click();
@@ -106,10 +101,10 @@ test('the editor rules out loops, offers to move forms, and saves once', async (
   await ask(company, dev);
   const page = await signIn(admin, { path: `/admin/people/${dev.id}` });
 
-  await card(page, 'Manager:').click();
-  await expect(card(page, 'Pınar Ak')).toBeVisible();
+  await row(page, 'Manager:').click();
+  await expect(row(page, 'Pınar Ak')).toBeVisible();
   await expect(sheet(page).getByText(/İrem Tan|Deniz Su/)).toBeHidden();
-  await card(page, 'Pınar Ak').click();
+  await row(page, 'Pınar Ak').click();
   await expect(shown(page, '1 more comes along in their team. 1 form is waiting on the old manager.')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Move the waiting form too' }).click();
   await pick(page, 'Unit', 'Sales');
@@ -171,6 +166,8 @@ test('several people move at once, after the effect is shown', async ({ newCompa
   await expect(shown(page, 'so nobody was moved')).toBeVisible();
   await confirm(page, 'Move');
   await expect(shown(page, '2 people moved')).toBeVisible();
+  await expect(button(page, 'Remove the filter: Reports to Pınar Ak')).toBeVisible();
+  await expect(row(page, 'Okan Er')).toBeVisible();
   expect([(await read(admin, peer)).teamSize, (await inboxOf(peer)).length]).toEqual([3, 2]);
 });
 
@@ -182,7 +179,7 @@ test('offboarding hands everything over, and reactivation brings the person back
   const { admin, lead, peer, dev } = company.people;
   await Promise.all([ask(company, dev), ask(company, lead)]);
   const page = await signIn(admin, { path: `/admin/people/${lead.id}` });
-  await card(page, 'Offboard…').click();
+  await row(page, 'Offboard…').click();
   await expect(shown(page, 'Will report to Cem Koç')).toBeVisible();
   await pick(page, 'Successor', 'Pınar Ak');
   for (const text of [
@@ -197,24 +194,24 @@ test('offboarding hands everything over, and reactivation brings the person back
   await button(page, 'Hand over and deactivate').click();
   await confirm(page, 'Offboard');
 
-  await card(page, 'Reactivate').click();
+  await row(page, 'Reactivate').click();
   expect([(await read(admin, dev)).managerId, (await inboxOf(peer)).length]).toEqual([peer.id, 1]);
   await confirm(page, 'Reactivate');
-  await expect(card(page, 'Deactivate')).toBeVisible();
+  await expect(row(page, 'Deactivate')).toBeVisible();
 });
 
 test('the chart of reporting lines opens a level at a time', async ({ newCompany, signIn }) => {
   const company = await newCompany({ people });
   await ask(company, company.people.dev);
   const page = await signIn(company.people.admin, { path: '/admin/chart' });
-  await card(page, 'Cem Koç Board 6 people').click();
-  await card(page, 'Leyla Işık Plant 3 people 1 form waiting').click();
-  await card(page, 'Deniz Su').click();
-  await expect(card(page, 'İrem Tan')).toBeVisible();
+  await row(page, 'Cem Koç Board 6 people').click();
+  await row(page, 'Leyla Işık Plant 3 people 1 form waiting').click();
+  await row(page, 'Deniz Su').click();
+  await expect(row(page, 'İrem Tan')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Back').click();
-  await expect(card(page, 'Okan Er')).toBeVisible();
+  await expect(row(page, 'Okan Er')).toBeVisible();
   await page.getByRole('navigation').getByRole('button', { name: 'Sample Company' }).click();
   await button(page, 'Edit Hale Gür').click();
   await expect(page.getByLabel('Full name')).toHaveValue('Hale Gür');
@@ -223,7 +220,7 @@ test('the chart of reporting lines opens a level at a time', async ({ newCompany
 test('units are created, renamed, moved and deleted', async ({ newCompany, signIn }) => {
   const company = await newCompany({ people });
   const page = await signIn(company.people.admin, { path: '/admin/units' });
-  await card(page, 'Plant 1 sub-unit 4 people').click();
+  await row(page, 'Plant 1 sub-unit 4 people').click();
   await button(page, 'New sub-unit').click();
   await page.getByLabel('Unit name').fill('depot');
   await confirm(page, 'Save');
@@ -243,7 +240,7 @@ test('units are created, renamed, moved and deleted', async ({ newCompany, signI
   await confirm(page, 'Delete');
   await expect(shown(page, 'No sub-units')).toBeVisible();
   await button(page, 'All units').click();
-  await expect(card(page, 'Warehouse 3 people')).toBeVisible();
+  await expect(row(page, 'Warehouse 3 people')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Edit Warehouse').click();
@@ -261,7 +258,7 @@ test('a manager sees their own subtree and who is away', async ({ newCompany, si
   await approveBy(await ask(company, intern), dev, hr);
   const page = await signIn(lead, { path: '/team' });
   await expect(shown(page, '3 people in all')).toBeVisible();
-  await card(page, 'Deniz Su').click();
+  await row(page, 'Deniz Su').click();
   await expect(shown(page, /^Away until 3 Mar/)).toBeVisible();
   await expectAccessible(page);
 

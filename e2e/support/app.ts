@@ -51,6 +51,11 @@ export function button(within: Pick<Page, 'getByRole'>, name: string | RegExp) {
   return within.getByRole('button', { name, exact: true });
 }
 
+/** A card, row or field that opens something, by the start of its text. */
+export function row(within: Pick<Page, 'getByRole'>, start: string) {
+  return within.getByRole('button', { name: new RegExp(`^${start}`) });
+}
+
 /** The sheet with this title, or the one on top. */
 export function sheet(page: Page, name?: string) {
   return page.getByRole('dialog', { name }).last();

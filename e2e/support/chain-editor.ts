@@ -1,15 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export const button = (page: Page | Locator, name: string | RegExp) => page.getByRole('button', { name });
-export const sheet = (page: Page, name: string) => page.getByRole('dialog', { name });
+import { button, row, sheet } from './app';
+
 export const sentence = (page: Page) => page.getByTestId('chain-sentence');
 
 /** Opens the field's sheet, and picks a row from it. */
 export async function pickIn(page: Page, field: string, name: string) {
-  await button(page, new RegExp(`^${field}:`)).click();
+  await row(page, `${field}:`).click();
   await sheet(page, field).getByRole('searchbox').fill(name);
   // Until the search has answered, other rows may mention the name too.
-  const matches = button(sheet(page, field), name);
+  const matches = row(sheet(page, field), name);
   await expect(matches).toHaveCount(1);
   await matches.click();
 }

@@ -22,8 +22,10 @@ const formLooks: Record<AttentionKind, Pick<AdminTask, 'icon' | 'tone'>> = {
   needs_recount: { icon: 'calculate', tone: 'warning' },
 };
 
-function standingTasks(t: TFunction, overview: Overview): Record<'hr' | 'managers' | 'entitlements', AdminTask> {
-  const { year, hasHr, withoutManager, withoutEntitlement } = overview;
+type StandingTask = 'hr' | 'managers' | 'entitlements' | 'invitations';
+
+function standingTasks(t: TFunction, overview: Overview): Record<StandingTask, AdminTask> {
+  const { year, hasHr, withoutManager, withoutEntitlement, uninvited } = overview;
   return {
     hr: {
       title: t('admin.attention.noHr'),
@@ -49,6 +51,14 @@ function standingTasks(t: TFunction, overview: Overview): Record<'hr' | 'manager
       href: '/admin/entitlements',
       done: withoutEntitlement === 0,
     },
+    invitations: {
+      title: t('admin.attention.uninvited', { count: uninvited }),
+      hint: t('admin.attention.uninvitedFix'),
+      icon: 'mail-outline',
+      tone: 'info',
+      href: '/admin/people?signIn=none',
+      done: uninvited === 0,
+    },
   };
 }
 
@@ -65,8 +75,8 @@ function holidayTask(t: TFunction, year: number): AdminTask {
 
 /** What a new organisation works through, in order, with what is done already. */
 export function setUpTasks(t: TFunction, overview: Overview): AdminTask[] {
-  const { year, people, uninvited, yearsWithoutHolidays } = overview;
-  const { hr, managers, entitlements } = standingTasks(t, overview);
+  const { year, people, yearsWithoutHolidays } = overview;
+  const { hr, managers, entitlements, invitations } = standingTasks(t, overview);
   return [
     {
       title: t('admin.setUp.people'),
@@ -86,12 +96,11 @@ export function setUpTasks(t: TFunction, overview: Overview): AdminTask[] {
     { ...holidayTask(t, year), title: t('admin.setUp.holidays', { year }), done: !yearsWithoutHolidays.includes(year) },
     { ...entitlements, title: t('admin.setUp.entitlements', { year }) },
     {
+      ...invitations,
       title: t('admin.setUp.invite'),
-      hint: uninvited > 0 ? t('admin.setUp.uninvited', { count: uninvited }) : t('admin.setUp.inviteHint'),
-      icon: 'mail-outline',
-      tone: 'brand',
-      href: uninvited > 0 ? '/admin/people?signIn=none' : '/admin/people/new',
-      done: people > 1 && uninvited === 0,
+      hint: invitations.done ? t('admin.setUp.inviteHint') : invitations.title,
+      href: invitations.done ? '/admin/people/new' : invitations.href,
+      done: people > 1 && invitations.done,
     },
   ];
 }
@@ -99,7 +108,7 @@ export function setUpTasks(t: TFunction, overview: Overview): AdminTask[] {
 /** What is wrong now, the most pressing first. */
 export function attentionTasks(t: TFunction, overview: Overview): AdminTask[] {
   const { forms, inactiveSteps, yearsWithoutHolidays, yearToOpen } = overview;
-  const { hr, managers, entitlements } = standingTasks(t, overview);
+  const { hr, managers, entitlements, invitations } = standingTasks(t, overview);
   const tasks: AdminTask[] = [
     ...attentionKinds.map((kind): AdminTask => ({
       ...formLooks[kind],
@@ -128,6 +137,7 @@ export function attentionTasks(t: TFunction, overview: Overview): AdminTask[] {
     },
     entitlements,
     ...yearsWithoutHolidays.map((year) => holidayTask(t, year)),
+    invitations,
   ];
   return tasks.filter(({ done }) => !done);
 }

@@ -20,10 +20,16 @@ export function chainFacts(facts: AuditRecord['after']): z.infer<typeof chainFac
   return chainFactsSchema.safeParse(facts).data;
 }
 
-export function auditSentence(t: TFunction, { action, actorName, targetName, after }: AuditRecord): string {
-  const wordings: Record<string, string> = t('audit.actions', { returnObjects: true });
+function targetText(t: TFunction, format: Formats, { action, targetName, after }: AuditRecord): string | null {
+  if (action === 'payroll.exported') return format.date(`${targetName}-01`, 'LLLL yyyy');
   const kind = chainFacts(after)?.kind;
-  const names = { actor: actorName ?? t('audit.system'), target: kind ? t(`words.formName.${kind}`) : targetName };
+  return kind ? t(`words.formName.${kind}`) : targetName;
+}
+
+export function auditSentence(t: TFunction, format: Formats, entry: AuditRecord): string {
+  const { action, actorName, after } = entry;
+  const wordings: Record<string, string> = t('audit.actions', { returnObjects: true });
+  const names = { actor: actorName ?? t('audit.system'), target: targetText(t, format, entry) };
   // An app may be older than its server.
   if (!(action in wordings)) return [names.actor, action, names.target].filter(Boolean).join(' · ');
   return t(`audit.actions.${action as keyof typeof audit.actions}`, { replace: { ...after, ...names } });

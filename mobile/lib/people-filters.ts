@@ -32,3 +32,16 @@ export function filtersOfLink(link: PeopleLink): PeopleFilters {
     manager: managerId ? { id: managerId, displayName: managerName ?? '…' } : undefined,
   };
 }
+
+/** Where people were moved. Null is "none", and undefined is "unchanged". */
+export interface Destination {
+  manager?: PersonRef | null;
+  unit?: UnitRef | null;
+}
+
+/** A filter on the place that people have left follows them, so that the list shows the result of the move. */
+export function filtersAfterMove(filters: PeopleFilters, { manager, unit }: Destination): PeopleFilters {
+  const follow = <Place>(from: Place | undefined, to: Place | null | undefined): Place | undefined =>
+    from && to !== undefined ? (to ?? undefined) : from;
+  return { ...filters, manager: follow(filters.manager, manager), unit: follow(filters.unit, unit) };
+}

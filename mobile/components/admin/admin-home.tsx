@@ -2,7 +2,7 @@ import { oversightEndpoints, type Overview } from '@hr-approval/core';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Card,
@@ -36,9 +36,13 @@ const tiles = [
   { name: 'audit', icon: 'history', href: '/admin/audit' },
 ] as const satisfies { name: string; icon: IconName; href: Href }[];
 
+/** Fits the longest word of a label. Two tiles share a row on a small phone, unless its text is enlarged. */
+const tileWidth = 132;
+
 export function AdminHome(): ReactElement {
   const { t } = useTranslation();
   const { organisation } = useMe();
+  const tile = { flexGrow: 1, flexBasis: tileWidth * useWindowDimensions().fontScale };
   const overview = useResource(oversightEndpoints.overview, {});
   return (
     <TabScreen title={t('common.tabs.admin')} subtitle={organisation.name} onRefresh={overview.refresh}>
@@ -48,7 +52,7 @@ export function AdminHome(): ReactElement {
       <Section title={t('admin.tiles.title')}>
         <View style={styles.grid}>
           {tiles.map(({ name, icon, href }) => (
-            <Card key={name} style={styles.tile} contentStyle={styles.tileContent} onPress={() => router.push(href)}>
+            <Card key={name} style={tile} contentStyle={styles.tileContent} onPress={() => router.push(href)}>
               <IconTile name={icon} size={40} />
               <Text weight="semibold">{t(`admin.tiles.${name}`)}</Text>
             </Card>
@@ -104,6 +108,5 @@ function TaskRows({ tasks }: { tasks: AdminTask[] }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  tile: { flexBasis: '40%', flexGrow: 1 },
   tileContent: { padding: space.md },
 });

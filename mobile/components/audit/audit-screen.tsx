@@ -38,7 +38,7 @@ function AuditCard({ entry }: { entry: AuditRecord }): ReactElement {
           <IconTile round name="settings" tone="neutral" size={36} />
         )}
         <View style={styles.fill}>
-          <Text weight="medium">{auditSentence(t, entry)}</Text>
+          <Text weight="medium">{auditSentence(t, format, entry)}</Text>
           <Text variant="small" color="muted">
             {format.dateTime(at)}
           </Text>

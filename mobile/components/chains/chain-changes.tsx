@@ -48,5 +48,5 @@ export function SavedLine({ version, savedBy, savedAt }: Pick<Chain, 'version' |
 
 const styles = StyleSheet.create({
   change: { alignItems: 'flex-start' },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -60,22 +60,20 @@ export function TrialSection({ chain, steps }: { chain: Chain; steps: DraftStep[
           onPick={setRequester}
         />
         {requester && chain.kind === 'leave' && (
-          <Row style={styles.top}>
+          <>
             <SelectField<LeaveType>
-              style={styles.type}
               label={t('words.field.leaveType')}
               options={leaveTypes.map((value) => ({ value, label: t(`words.leaveType.${value}`) }))}
               value={leaveType}
               onChange={setLeaveType}
             />
             <DaysField
-              style={styles.days}
               label={t('words.field.workingDays')}
               value={workingDays}
               error={leave ? null : t('chains.fault.badDays')}
               onChange={setWorkingDays}
             />
-          </Row>
+          </>
         )}
         {requester && chain.kind === 'disciplinary' && (
           <ColleagueField
@@ -122,7 +120,7 @@ function TriedRow({ tried, step }: { tried: TriedStep; step: DraftStep | undefin
   return (
     <Row role="listitem" gap="md" style={styles.top}>
       <IconTile round size={36} {...look} />
-      <View style={styles.type}>
+      <View style={styles.texts}>
         <Text weight="semibold" color={look.tone === 'neutral' ? 'muted' : 'text'}>
           {planned ? stepApprovers(t, planned) : t('chains.trial.leftOut')}
         </Text>
@@ -137,6 +135,5 @@ function TriedRow({ tried, step }: { tried: TriedStep; step: DraftStep | undefin
 const styles = StyleSheet.create({
   card: { gap: space.md },
   top: { alignItems: 'flex-start' },
-  type: { flex: 3 },
-  days: { flex: 2 },
+  texts: { flex: 1 },
 });

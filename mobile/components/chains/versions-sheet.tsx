@@ -1,7 +1,7 @@
 import { chainEndpoints, type Chain, type ChainVersion } from '@hr-approval/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, Card, LoadingState, PagedList, Row, Sheet, Tag, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
@@ -26,13 +26,8 @@ export function VersionsSheet({ saved, onRestore, onClose }: VersionsSheetProps)
     const { version, savedBy, savedAt, steps, previousSteps } = item;
     return (
       <Card selected={version === newest}>
-        <Row>
-          <View style={styles.titles}>
-            <Text variant="heading">{t('chains.versions.version', { version })}</Text>
-            <Text variant="small" color="muted">
-              {savedBy ? `${savedBy} · ${format.dateTime(savedAt)}` : t('chains.firstLine')}
-            </Text>
-          </View>
+        <Row wrap style={styles.heading}>
+          <Text variant="heading">{t('chains.versions.version', { version })}</Text>
           {version === newest ? (
             <Tag tone="success" label={t('chains.versions.current')} />
           ) : (
@@ -46,6 +41,9 @@ export function VersionsSheet({ saved, onRestore, onClose }: VersionsSheetProps)
             />
           )}
         </Row>
+        <Text variant="small" color="muted">
+          {savedBy ? `${savedBy} · ${format.dateTime(savedAt)}` : t('chains.firstLine')}
+        </Text>
         <Text weight="medium">{chainSentence(t, steps)}</Text>
         {previousSteps && <ChainChanges before={previousSteps} after={steps} />}
       </Card>
@@ -65,5 +63,5 @@ export function VersionsSheet({ saved, onRestore, onClose }: VersionsSheetProps)
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1 },
+  heading: { justifyContent: 'space-between' },
 });

@@ -55,15 +55,15 @@ function Missing({ year, withoutEntitlement }: Overview): ReactElement {
 
   return (
     <Card>
-      <Text variant="small" color="muted">
-        {t('entitlements.missing.title', { year })}
-      </Text>
       {withoutEntitlement === 0 ? (
         <Text variant="heading" color="success">
-          {t('entitlements.missing.none')}
+          {t('entitlements.missing.none', { year })}
         </Text>
       ) : (
         <>
+          <Text variant="small" color="muted">
+            {t('entitlements.missing.title', { year })}
+          </Text>
           <Text variant="display">{format.number(withoutEntitlement)}</Text>
           <Button label={t('entitlements.missing.fill')} onPress={() => setAsking(true)} />
           <Button

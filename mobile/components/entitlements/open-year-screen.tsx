@@ -59,7 +59,12 @@ export function OpenYearScreen(): ReactElement {
   const footer = (
     <>
       <OfflineNotice />
-      {idle && <InlineNotice tone="neutral" message={t('entitlements.opening.nothing')} />}
+      {idle && (
+        <InlineNotice
+          tone="neutral"
+          message={t(`entitlements.opening.${carryForward ? 'nothing' : 'nothingToCopy'}`, years)}
+        />
+      )}
       <Button
         label={t('entitlements.opening.action', years)}
         disabled={!online || !plan || idle}
@@ -84,8 +89,11 @@ export function OpenYearScreen(): ReactElement {
         value={carryForward}
         onChange={setCarryForward}
       />
-      {carryForward && year > thisYear && (
-        <InlineNotice tone="warning" message={t('entitlements.opening.early', years)} />
+      {year > thisYear && (
+        <InlineNotice
+          tone={carryForward ? 'warning' : 'neutral'}
+          message={t(`entitlements.opening.${carryForward ? 'early' : 'later'}`, years)}
+        />
       )}
       {carryForward && (
         <DaysField

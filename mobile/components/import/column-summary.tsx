@@ -26,18 +26,7 @@ export function ColumnSummary({ layout, disabled, onChange }: ColumnSummaryProps
   }
 
   return (
-    <Section
-      title={t('peopleImport.columns.title')}
-      action={
-        <Button
-          compact
-          variant="soft"
-          label={t('peopleImport.columns.change')}
-          disabled={disabled}
-          onPress={() => setEditing(true)}
-        />
-      }
-    >
+    <Section title={t('peopleImport.columns.title')}>
       {matched.length > 0 && (
         <Card flush>
           {matched.map((field) => (
@@ -50,6 +39,13 @@ export function ColumnSummary({ layout, disabled, onChange }: ColumnSummaryProps
           {t('peopleImport.columns.ignored', { headings: format.list(ignored) })}
         </Text>
       )}
+      <Button
+        compact
+        variant="soft"
+        label={t('peopleImport.columns.change')}
+        disabled={disabled}
+        onPress={() => setEditing(true)}
+      />
       {editing && <ColumnSheet layout={layout} onSave={save} onClose={() => setEditing(false)} />}
     </Section>
   );

@@ -107,5 +107,5 @@ export function Changes({ report }: { report: ImportReport }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingVertical: space.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

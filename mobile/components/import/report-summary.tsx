@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, InlineNotice, Row, Text } from '@/components/ui';
+import { Card, Column, InlineNotice, LabelledValue, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 
 const figures = ['created', 'updated', 'unchanged'] as const;
-const unitsNamed = 12;
+const unitsNamed = 8;
 
 export function ReportSummary({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { unitsCreated, newUnits } = report;
-  const names = format.list([...newUnits.slice(0, unitsNamed), ...(unitsCreated > unitsNamed ? ['…'] : [])]);
+  const names = [...newUnits.slice(0, unitsNamed), ...(unitsCreated > unitsNamed ? ['…'] : [])];
   return (
     <>
       <Card>
-        <Row gap="xs" style={styles.figures}>
+        <Row wrap style={styles.figures}>
           {figures.map((figure) => (
             <Column key={figure} accessible gap="xs" style={styles.figure}>
               <Text
@@ -34,9 +34,7 @@ export function ReportSummary({ report }: { report: ImportReport }): ReactElemen
           ))}
         </Row>
         {unitsCreated > 0 && (
-          <Text variant="small" color="secondary">
-            {t('peopleImport.newUnits', { count: unitsCreated, names })}
-          </Text>
+          <LabelledValue label={t('peopleImport.newUnits', { count: unitsCreated })}>{names.join('\n')}</LabelledValue>
         )}
         {!!report.columns.annualEntitled && (
           <Text variant="small" color="secondary">
@@ -51,5 +49,5 @@ export function ReportSummary({ report }: { report: ImportReport }): ReactElemen
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start' },
-  figure: { flex: 1 },
+  figure: { flexGrow: 1 },
 });

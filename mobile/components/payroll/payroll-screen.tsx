@@ -1,4 +1,4 @@
-import { payrollEndpoints } from '@hr-approval/core';
+import { payrollEndpoints, shiftDate } from '@hr-approval/core';
 import { addMonths } from 'date-fns/addMonths';
 import { format as formatDate } from 'date-fns/format';
 import { router } from 'expo-router';
@@ -19,16 +19,22 @@ import {
 } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
+import { useToday } from '@/hooks/use-today';
 import { useTask } from '@/hooks/use-write';
+import { toLocalNoon } from '@/lib/calendar-date';
 import { handOver } from '@/lib/device-files';
 import { downloadBytes } from '@/lib/transfer';
 import { keepDownload } from '@/stores/file-copies';
+
+/** In the first days of a month, payroll is still closing the one before. */
+const closingDays = 10;
 
 export function PayrollScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
-  const [day, setDay] = useState(() => new Date());
+  const today = useToday();
+  const [day, setDay] = useState(() => toLocalNoon(shiftDate(today, -closingDays)));
   const month = formatDate(day, 'yyyy-MM');
   const inBrowser = Platform.OS === 'web';
 

@@ -7,13 +7,14 @@ import { useOnline } from '@/hooks/use-online';
 import { useResource } from '@/hooks/use-resource';
 import { useWrite } from '@/hooks/use-write';
 
-/** Offers to e-mail everyone on the list who cannot sign in yet. Shows nothing on a server that sends no e-mail. */
+/** Offers to e-mail everyone on the list who cannot sign in yet. Where it cannot, says how to invite the uninvited. */
 export function MailInvitations({ query }: EndpointInput<typeof peopleEndpoints.mailable>): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   const mailable = useResource(peopleEndpoints.mailable, { query }).data?.people;
   const write = useWrite(peopleEndpoints.inviteByMail);
+  if (mailable === 0 && query?.signIn === 'none') return <InlineNotice message={t('people.mailing.byHand')} />;
   if (!mailable) return null;
 
   async function send(): Promise<void> {

@@ -7,6 +7,7 @@ import { UnitField } from '@/components/units/unit-picker';
 import { useOnline } from '@/hooks/use-online';
 import { useResource } from '@/hooks/use-resource';
 import { useWrite } from '@/hooks/use-write';
+import type { Destination } from '@/lib/people-filters';
 
 import { MoveEffectNotice } from './move-effect';
 import { PersonField } from './person-field';
@@ -15,7 +16,7 @@ interface MoveSheetProps {
   people: Person[];
   /** Someone has changed since they were chosen. Resolves once `people` is up to date. */
   onStale(): Promise<unknown>;
-  onMoved(): void;
+  onMoved(to: Destination): void;
   onClose(): void;
 }
 
@@ -39,7 +40,7 @@ export function MoveSheet({ people, onStale, onMoved, onClose }: MoveSheetProps)
     const outcome = await write.run({ body: { people: versions, ...destination, moveForms } });
     if (outcome.ok) {
       showToast({ tone: 'success', title: t('people.move.done', { count: outcome.data.people }) });
-      onMoved();
+      onMoved({ manager, unit });
     } else if (outcome.error?.code === 'version_conflict') {
       setReloading(true);
       await onStale();

@@ -24,7 +24,7 @@ import { usePeopleSelection } from '@/hooks/use-people-selection';
 import { useResource } from '@/hooks/use-resource';
 import { useTask } from '@/hooks/use-write';
 import { callApi } from '@/lib/api';
-import { filtersOfLink, type PeopleLink } from '@/lib/people-filters';
+import { filtersAfterMove, filtersOfLink, type PeopleLink } from '@/lib/people-filters';
 
 import { MailInvitations } from './mail-invitations';
 import { MoveSheet } from './move-sheet';
@@ -80,7 +80,6 @@ export function PeopleScreen(): ReactElement {
     <Button compact variant="plain" label={t('common.cancel')} onPress={stopSelecting} />
   ) : (
     <>
-      <IconButton icon="upload-file" label={t('people.import')} onPress={importPeople} />
       <IconButton icon="checklist" label={t('people.select')} onPress={() => setSelecting(true)} />
       <IconButton filled icon="person-add" label={t('people.add')} onPress={addPerson} />
     </>
@@ -129,7 +128,9 @@ export function PeopleScreen(): ReactElement {
       />
       <AppliedFilters filters={filters} onChange={setFilters} />
       {choosingHr && <InlineNotice icon="badge" message={t('people.chooseHr')} />}
-      {!selecting && !choosingHr && !q && role === 'employee' && <MailInvitations query={query} />}
+      {!selecting && !choosingHr && !q && role === 'employee' && list.items.length > 0 && (
+        <MailInvitations query={query} />
+      )}
       {!narrowed && counts?.employee === 1 && (
         <>
           <InlineNotice title={t('people.aloneTitle')} message={t('people.aloneMessage')} />
@@ -169,7 +170,15 @@ export function PeopleScreen(): ReactElement {
       />
       <PeopleFilterSheet visible={sheet === 'filters'} filters={filters} onChange={setFilters} onClose={closeSheet} />
       {sheet === 'move' && (
-        <MoveSheet people={selection.people} onStale={selection.reload} onMoved={stopSelecting} onClose={closeSheet} />
+        <MoveSheet
+          people={selection.people}
+          onStale={selection.reload}
+          onMoved={(to) => {
+            stopSelecting();
+            setFilters(filtersAfterMove(filters, to));
+          }}
+          onClose={closeSheet}
+        />
       )}
     </InnerScreen>
   );

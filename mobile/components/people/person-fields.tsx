@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Column, Section, TextField, ToggleRow } from '@/components/ui';
+import { Column, Icon, RuledRow, Section, TextField, ToggleRow } from '@/components/ui';
 import { UnitField } from '@/components/units/unit-picker';
 import type { PersonForm } from '@/hooks/use-person-draft';
 
@@ -58,6 +58,7 @@ export function PositionFields({ form, person, effect }: PositionFieldsProps): R
   const { t } = useTranslation();
   const { draft, changes, edit, errors } = form;
   const stranded = person?.active && person.managerInactive && !('managerId' in changes);
+  const approverByTeam = Boolean(person?.teamSize) && !person?.roles.includes('approver');
   return (
     <>
       <Section title={t('people.editor.position')}>
@@ -83,15 +84,24 @@ export function PositionFields({ form, person, effect }: PositionFieldsProps): R
       </Section>
       <Section title={t('people.roles')}>
         <View>
-          {grantedRoles.map((role) => (
-            <ToggleRow
-              key={role}
-              label={t(`words.role.${role}`)}
-              hint={t(`people.editor.roleHints.${role === 'approver' && person?.teamSize ? 'byTeam' : role}`)}
-              value={draft.roles.includes(role)}
-              onChange={(on) => edit({ roles: { [role]: on } })}
+          {approverByTeam && (
+            <RuledRow
+              label={t('words.role.approver')}
+              hint={t('people.editor.roleHints.byTeam')}
+              trailing={<Icon name="check" size={24} color="success" />}
             />
-          ))}
+          )}
+          {grantedRoles
+            .filter((role) => role !== 'approver' || !approverByTeam)
+            .map((role) => (
+              <ToggleRow
+                key={role}
+                label={t(`words.role.${role}`)}
+                hint={t(`people.editor.roleHints.${role}`)}
+                value={draft.roles.includes(role)}
+                onChange={(on) => edit({ roles: { [role]: on } })}
+              />
+            ))}
         </View>
       </Section>
     </>

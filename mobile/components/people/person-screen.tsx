@@ -56,6 +56,9 @@ function PersonEditor({ person, onRefresh }: { person: Person; onRefresh(): Prom
   const write = useWrite(peopleEndpoints.update);
   const [moveForms, setMoveForms] = useState(false);
   const params = { id: person.id };
+  // Decided once: moving the section would close the sheet with a link that is shown only once.
+  const [signInFirst] = useState(person.signIn !== 'ready');
+  const signIn = person.active && <SignInSection person={person} />;
 
   // The version at which editing began. A newer one is merged under the edits, and always shown before Save sends it.
   const [seen, setSeen] = useState(person);
@@ -112,6 +115,7 @@ function PersonEditor({ person, onRefresh }: { person: Person; onRefresh(): Prom
           <PersonTags person={person} />
         </Column>
       </Row>
+      {signInFirst && signIn}
       <PositionFields
         form={form}
         person={person}
@@ -123,7 +127,7 @@ function PersonEditor({ person, onRefresh }: { person: Person; onRefresh(): Prom
       />
       <PersonLinks person={person} />
       <IdentityFields form={form} />
-      {person.active && <SignInSection person={person} />}
+      {!signInFirst && signIn}
       <EmploymentSection person={person} locked={form.dirty} />
       <DiscardSheet guard={guard} />
     </InnerScreen>

@@ -13,7 +13,7 @@ export const audit = {
     'password.set': '{{target}} chose a password',
     'admin.recovered': 'The server’s operator reset the sign-in of {{target}}',
     'people.imported': '{{actor}} imported people from {{target}}',
-    'payroll.exported': '{{actor}} took the payroll file for {{target}}',
+    'payroll.exported': '{{actor}} downloaded the payroll file for {{target}}',
     'user.created': '{{actor}} added {{target}}',
     'user.updated': '{{actor}} changed the details of {{target}}',
     'user.deactivated': '{{actor}} deactivated {{target}}',

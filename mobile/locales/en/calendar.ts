@@ -3,7 +3,7 @@ export const calendar = {
   laterYear: 'Next year',
   holidays: {
     empty: 'No holidays in {{year}}',
-    emptyHint: 'Holidays are not counted as leave.',
+    emptyHint: 'Those that you add here are not counted as leave.',
     add: 'Add a holiday',
     edit: 'Edit the holiday',
     addTurkey: "Add Turkey's public holidays",

@@ -8,7 +8,7 @@ export const entitlements = {
   onePerson: "One person's entitlement",
   missing: {
     title: 'Without an entitlement for {{year}}',
-    none: 'Everyone has one.',
+    none: 'Everyone has an entitlement for {{year}}',
     list: 'See who they are',
     fill: 'Give them all one figure',
     fillMessage: 'For {{year}}. Anyone who has an entitlement keeps it.',
@@ -36,6 +36,7 @@ export const entitlements = {
     limit: 'At most, for each person',
     noLimit: 'No limit',
     early: '{{previous}} has not ended. Days that are moved can no longer be taken in {{previous}}.',
+    later: 'Come back in January to move the days that are left from {{previous}}.',
     preview: 'What will happen',
     copied: 'People who get their base figure',
     alreadySet: 'People who keep their figure',
@@ -43,6 +44,8 @@ export const entitlements = {
     carriedPeople: 'People whose days move forward',
     carriedDays: 'Days moved in all',
     heldDays: 'Days left behind for pending requests',
+    nothingToCopy:
+      'There is nothing to copy. To bring days over from {{previous}}, turn on "Move unused days forward".',
     nothing: 'There is nothing to copy or move.',
     action: 'Open {{year}}',
     confirm: 'Open {{year}}?',

@@ -85,7 +85,7 @@ export const people = {
     confirm: 'Move',
     manager: 'New manager',
     unit: 'New unit',
-    keep: 'Leave as it is',
+    keep: 'No change',
     nothing: 'They are there already, so nothing would change.',
     people_one: '{{count, number}} person moves',
     people_other: '{{count, number}} people move',
@@ -148,6 +148,7 @@ export const people = {
   mailing: {
     offer_one: '{{count, number}} person on this list has an e-mail address and no invitation that works.',
     offer_other: '{{count, number}} people on this list have an e-mail address and no invitation that works.',
+    byHand: 'These people cannot be e-mailed. Open each one and tap Invite, to get a link that you pass on.',
     action: 'Invite by e-mail',
     title_one: 'Invite {{count, number}} person?',
     title_other: 'Invite {{count, number}} people?',
@@ -178,7 +179,7 @@ export const people = {
     hint: 'Hands over their team and approvals, and closes the account',
     successor: 'Successor',
     noSuccessor: 'No successor',
-    successorHint: 'Someone from their own team steps up into their place.',
+    successorHint: 'If you choose someone from their team, that person moves up into their place.',
     nothingHeld: 'They have no team, waiting forms or approval steps to hand over.',
     whatHappens: 'What will happen',
     duties: {
@@ -191,14 +192,13 @@ export const people = {
       waiting: {
         count_one: '{{count, number}} form waiting on them',
         count_other: '{{count, number}} forms waiting on them',
-        handed:
-          'To {{name}}, except steps held through a role and forms that {{name}} may not decide, which are routed again',
+        handed: 'Go to {{name}}. Any that need a role, or that the successor may not decide, are routed again.',
         unhanded: 'Routed again, to the new manager or to HR',
       },
       chains: {
         count_one: 'Named in {{count, number}} approval chain',
         count_other: 'Named in {{count, number}} approval chains',
-        handed: '{{name}} is named in their place',
+        handed: '{{name}} is named in their place. On forms already pending, such a step goes to HR.',
         unhanded: 'Those steps go to HR until the chain is edited',
       },
       coverReceived: {

@@ -5,7 +5,7 @@ export const chains: Wording<typeof en.chains> = {
   listHint: 'Her form, adımlardan sırayla geçer. Değişiklikler onay bekleyen formları etkilemez.',
   subtitle: 'Onay zinciri · sürüm {{version}}',
   savedLine: 'Sürüm {{version}} · {{name}} · {{when}}',
-  firstLine: 'Başlangıçtaki zincir',
+  firstLine: 'Varsayılan zincir',
   unsaved: 'Kaydedilmedi',
   undo: 'Geri al',
   sentence: {
@@ -65,11 +65,11 @@ export const chains: Wording<typeof en.chains> = {
   },
   trial: {
     title: 'Bir çalışanla dene',
-    hint: 'Değişikliklerinizle birlikte formun kimlere gideceğini görün. Hiçbir şey gönderilmez.',
+    hint: 'Değişikliklerinizle birlikte formun kimlere gideceğini görün. Form oluşturulmaz.',
     requester: 'Talep sahibi',
     subjectHint: 'İsteğe bağlı. İlgili çalışan form hakkında karar veremez.',
     incomplete: 'Denemek için yukarıdaki adımları tamamlayın.',
-    result: 'Kimler onaylardı',
+    result: 'Onaylayacak kişiler',
     leftOut: 'Uygulanmaz',
     unmet: {
       leaveTypes: 'Bu izin türü için gerekmiyor.',
@@ -125,7 +125,7 @@ export const chains: Wording<typeof en.chains> = {
   },
   conflict: {
     title: 'Siz düzenlerken {{name}} yeni bir sürüm kaydetti (sürüm {{version}})',
-    message: 'Düzenlemeleriniz duruyor. Yeni sürümde değişenler:',
+    message: 'Düzenlemeleriniz korundu. Yeni sürümde değişenler:',
     hint: 'Hiçbir şey kaybolmaz: yeni sürüm kayıtlı kalır; onu seçerseniz sizinkine "Geri al" ile dönebilirsiniz.',
     keepMine: 'Benimkiyle devam et',
     useTheirs: 'Yeni sürümü kullan',

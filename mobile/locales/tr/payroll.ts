@@ -6,9 +6,9 @@ export const payroll: Wording<typeof en.payroll> = {
   previousMonth: 'Önceki ay',
   nextMonth: 'Sonraki ay',
   contents:
-    'Her çalışanın bu aydaki onaylı izinlerini, türüne göre iş günü ve takvim günü olarak gösteren bir CSV dosyası. Ay sonunu aşan izinler bölünür, düzeltmeler yansıtılır.',
+    'Her çalışanın seçilen aydaki onaylı izinlerini, türüne göre iş günü ve takvim günü olarak gösteren bir CSV dosyası. Ay sonunu aşan izinler bölünür, düzeltmeler yansıtılır.',
   pending:
-    'Onay bekleyen talepler günlere dahil değildir. Sayıları son sütunda yer alır; dönemi kapatmadan önce kontrol edin.',
+    'Onay bekleyen talepler gün sayılarına dahil edilmez, adetleri son sütunda gösterilir. Dönemi kapatmadan önce sonuçlandırılmalarını sağlayın.',
   seePending: 'Bekleyen izinleri gör',
   download: 'Dosyayı indir',
   share: 'Dosyayı paylaş',

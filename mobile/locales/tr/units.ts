@@ -27,8 +27,8 @@ export const units: Wording<typeof en.units> = {
     'Finans veya Ankara Fabrikası gibi birimler çalışanları gruplar; onay adımları bir birime özel olabilir.',
   emptyPicker: 'Birim zorunlu değildir. Daha sonra Yönetim sekmesindeki Birimler sayfasından oluşturabilirsiniz.',
   noSubUnits: 'Alt birim yok',
-  moveEffect_one: 'Birimle birlikte {{count, number}} kişi taşınır.',
-  moveEffect_other: 'Birimle birlikte {{count, number}} kişi taşınır.',
+  moveEffect_one: 'Birimle birlikte {{count, number}} çalışan da taşınır.',
+  moveEffect_other: 'Birimle birlikte {{count, number}} çalışan da taşınır.',
   moveNote: 'Yöneticiler değişmez; gönderilmiş formların onay adımları aynı kalır.',
   conflict:
     'Bu birimi başka biri değiştirdi. Güncel adı: {{name}}; üst birimi: {{parent}}. Kontrol edip yeniden kaydedin.',
