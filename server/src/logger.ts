@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
 import { sqlState, violatedConstraint } from './db/errors';
 
@@ -16,8 +16,13 @@ function describeError(error: unknown): object {
   };
 }
 
+/** A write for each line would cost a tenth of a request. Workers share a pipe, where only 4 KB arrive whole. */
+export function batchedOutput(): DestinationStream {
+  return destination({ sync: false, minLength: 2048, maxWrite: 4096, periodicFlush: 100 });
+}
+
 /** One JSON object on each line. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(level: string, output?: DestinationStream): Logger {
   return pino(
     {
       level,
@@ -32,6 +37,6 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
         },
       },
     },
-    destination,
+    output,
   );
 }

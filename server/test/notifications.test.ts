@@ -45,6 +45,18 @@ test('only its owner marks a notification as read, alone or with the rest', asyn
   expect([await unreadAfter(boss, { ids }), await unreadAfter(boss, {})]).toEqual([2, 0]);
 });
 
+test('deciding a form reads its notification, and no other', async () => {
+  const { boss, hr, askSick } = await firm();
+  const [decided, waiting] = [await askSick('2027-04-05'), await askSick('2027-04-06')];
+  await decideOn(boss, decided, 'approve');
+
+  expect([...(await historyOf(boss)), ...(await historyOf(hr))]).toMatchObject([
+    { formId: waiting.id, read: false },
+    { formId: decided.id, read: true },
+    { formId: decided.id, read: false },
+  ]);
+});
+
 test("a shared phone's push token belongs to whoever sent it last", async () => {
   const { company, boss, worker } = await firm();
   for (const person of [boss, boss, worker])

@@ -1,7 +1,7 @@
 import { totalDays } from '../calendar';
 import type { FormKind } from '../contract/common';
 import type { FormContent, FormInput } from '../contract/form-data';
-import { invalidField, Refusal } from '../contract/problems';
+import { invalidField, fieldRefusal, Refusal } from '../contract/problems';
 import { chargeDraft } from '../leave';
 import { FormChange } from './change';
 import { requireAction } from './permissions';
@@ -30,8 +30,7 @@ function contentOf(kind: FormKind, input: FormInput, facts: FormFacts): Pick<For
 
 export function reportAsSubject(facts: FormFacts): Pick<FormState, 'subjectUserId' | 'subjectName'> {
   if (facts.report) return { subjectUserId: facts.report.id, subjectName: facts.report.displayName };
-  const message = 'The subject must be one of your active reports.';
-  throw new Refusal('not_a_report', message, { fields: [{ field: 'subjectUserId', message }] });
+  throw fieldRefusal('not_a_report', 'subjectUserId', 'The subject must be one of your active reports.');
 }
 
 function subjectOf(form: FormState, subjectUserId: DraftInput['subjectUserId'], facts: FormFacts): Partial<FormState> {

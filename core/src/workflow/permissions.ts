@@ -1,6 +1,6 @@
 import type { FormKind, PersonRef } from '../contract/common';
 import type { FormAction } from '../contract/forms';
-import { Refusal } from '../contract/problems';
+import { fieldRefusal, Refusal } from '../contract/problems';
 import { isParty, type Parties } from '../routing';
 import { type Actor, approverIdsOf, type FormState } from './state';
 
@@ -48,7 +48,6 @@ export function requireAction(action: FormAction, actor: Actor, form: Standing):
 export function requireComment(comment: string | null | undefined): void {
   // Invisible characters are no more a comment than spaces are.
   if (!comment || !/[^\s\u00ad\u200b-\u200f\u2060\u2800\u3164]/.test(comment)) {
-    const message = 'A comment is required.';
-    throw new Refusal('comment_required', message, { fields: [{ field: 'comment', message }] });
+    throw fieldRefusal('comment_required', 'comment', 'A comment is required.');
   }
 }

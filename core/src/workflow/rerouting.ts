@@ -1,6 +1,6 @@
 import { addWorkingDays, isWorkingDay } from '../calendar';
 import type { PersonRef } from '../contract/common';
-import { Refusal } from '../contract/problems';
+import { fieldRefusal } from '../contract/problems';
 import type { PlannedStep } from '../contract/steps';
 import { type Candidate, isEligible, nextStop, refOf } from '../routing';
 import type { FormChange } from './change';
@@ -58,8 +58,11 @@ export function reassign(
   requireAction('reassign', actor, form);
   requireComment(comment);
   if (!form.waiting || !isEligible(person, form)) {
-    const message = 'The step can go only to an active person who is not a party to the form.';
-    throw new Refusal('not_eligible', message, { fields: [{ field: 'userId', message }] });
+    throw fieldRefusal(
+      'not_eligible',
+      'userId',
+      'The step can go only to an active person who is not a party to the form.',
+    );
   }
   return giveTo(change, form.waiting, actor, person, comment);
 }

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { totalDays } from '../calendar';
 import { disciplinaryRequestSchema, leaveRequestSchema } from '../contract/form-data';
-import { invalidField, invalidFields, Refusal } from '../contract/problems';
+import { invalidField, invalidFields, fieldRefusal, Refusal } from '../contract/problems';
 import type { PlannedStep } from '../contract/steps';
 import { checkLeave } from '../leave';
 import { freezeChain, type FrozenStep, hasNobody, nextStop, planRoute } from '../routing';
@@ -28,8 +28,7 @@ function checkedContent(form: FormState, facts: FormFacts): Partial<FormState> {
   }
   const { incidentDate } = complete(disciplinaryRequestSchema, form.content.data);
   if (incidentDate > facts.today) {
-    const message = 'The incident date is in the future.';
-    throw new Refusal('future_incident', message, { fields: [{ field: 'incidentDate', message }] });
+    throw fieldRefusal('future_incident', 'incidentDate', 'The incident date is in the future.');
   }
   if (!form.subjectUserId) throw invalidField('subjectUserId', 'Choose whom the form is about.');
   // A case that has begun goes on even if its subject has since moved to another team.

@@ -9,6 +9,7 @@ import {
   missingTurkishHolidays,
   type Page,
   type PageQuery,
+  fieldRefusal,
   Refusal,
   requireVersion,
   turkishHolidayYears,
@@ -60,8 +61,7 @@ async function requireHoliday(scope: OrgScope, id: string): Promise<Holiday> {
 
 async function refuseTwin(scope: OrgScope, { id, date, name }: Holiday): Promise<void> {
   if (!(await selectHolidays(scope, day(date))).some((other) => other.id !== id && other.name === name)) return;
-  const message = `${name} is on ${date} already.`;
-  throw new Refusal('name_taken', message, { fields: [{ field: 'name', message }] });
+  throw fieldRefusal('name_taken', 'name', `${name} is on ${date} already.`);
 }
 
 export async function addHoliday(scope: Scope, input: HolidayInput): Promise<Holiday> {

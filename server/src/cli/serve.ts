@@ -2,14 +2,14 @@ import cluster from 'node:cluster';
 
 import { Command } from 'commander';
 
-import { createLogger } from '../logger';
+import { batchedOutput, createLogger } from '../logger';
 import { readSettings } from '../settings';
 import { runServer } from './run-server';
 import { type Address, runsJobs, superviseWorkers } from './workers';
 
 export const serveCommand = new Command('serve').description('serve real organisations').action(async () => {
   const settings = readSettings(process.env);
-  const logger = createLogger(settings.LOG_LEVEL ?? 'info');
+  const logger = createLogger(settings.LOG_LEVEL ?? 'info', batchedOutput());
   const logReady = (address: Address): void =>
     logger.info({ host: settings.HOST, ...address }, `Ready at ${address.url}`);
   const serve = (onReady: (address: Address) => unknown): Promise<void> =>

@@ -131,6 +131,10 @@ export class Database {
         today,
         publicUrl: this.options.publicUrl,
         sendsMail: this.options.sendsMail ?? false,
+        finishWith(statement, explain) {
+          const { sql: text, parameters } = statement.compile(db);
+          tx.sendAhead(text, parameters, explain);
+        },
         announce: (announcement) => void announcements.push(announcement),
         afterCommit: (effect) => void effects.push(effect),
         ...(caller && { caller }),

@@ -47,7 +47,12 @@ export async function openDatabase(location: DatabaseLocation, options: Database
       await migratedPool({ ...poolConfig, idleTimeoutMillis: 300_000 }, options, keepAliveSettings),
       options,
     );
-    await database.announcements.shareThrough({ ...config, connectionTimeoutMillis: connectTimeoutMs });
+    try {
+      await database.announcements.shareThrough({ ...config, connectionTimeoutMillis: connectTimeoutMs });
+    } catch (error) {
+      await database.close();
+      throw new DatabaseUnavailable(error);
+    }
     return database;
   }
 

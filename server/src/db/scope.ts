@@ -1,5 +1,5 @@
 import type { CalendarDate, Language, Role } from '@hr-approval/core';
-import type { Kysely } from 'kysely';
+import type { Kysely, RawBuilder } from 'kysely';
 
 import type { Tables } from './tables';
 
@@ -39,6 +39,8 @@ export interface OrgScope {
   publicUrl: string;
   /** Whether messages put in the outbox will be sent. */
   sendsMail: boolean;
+  /** Sends the transaction's last statement together with the commit. If it fails, `explain` throws the error. */
+  finishWith(statement: RawBuilder<unknown>, explain: (error: unknown) => never): void;
   announce(announcement: Announcement): void;
   /** For effects outside the database. A failure is logged and never fails the request. */
   afterCommit(effect: () => Promise<void>): void;

@@ -10,8 +10,8 @@ export type Mode = NonNullable<Endpoint['mode']>;
 
 export interface Transaction {
   send: SendQuery;
-  /** Sends a statement without waiting for it. The transaction fails if it does. */
-  sendAhead(text: string, values?: readonly unknown[]): void;
+  /** Sends a statement without waiting for it. The transaction fails if it does, with what `explain` throws. */
+  sendAhead(text: string, values?: readonly unknown[], explain?: (error: unknown) => never): void;
 }
 
 const deadlock = '40P01';
@@ -41,8 +41,8 @@ async function transactOnce<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction
   // A straggler must never run on the connection once it serves someone else.
   const send: SendQuery = (text, values) =>
     open ? connection.send(text, values) : Promise.reject(new Error('The transaction has ended.'));
-  const sendAhead: Transaction['sendAhead'] = (text, values) => {
-    const sent = send(text, values);
+  const sendAhead: Transaction['sendAhead'] = (text, values, explain) => {
+    const sent = send(text, values).catch(explain);
     sent.catch(() => undefined);
     unawaited.push(sent);
   };

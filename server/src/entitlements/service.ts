@@ -5,6 +5,7 @@ import {
   type OpeningOptions,
   type Page,
   type PersonRef,
+  fieldRefusal,
   Refusal,
   yearOf,
   type YearOpening,
@@ -41,8 +42,12 @@ export async function setEntitlements(scope: OrgScope, year: number, figures: En
   const refused = figures.find(({ userId }) => !stored.has(userId));
   if (!refused) return;
   const used = (await entitlementFor(scope, refused.userId, year))?.annualUsed;
-  const message = `${used} days of ${year} are used already, so the entitlement cannot be ${refused.annualEntitled}.`;
-  throw new Refusal('below_used', message, { fields: [{ field: 'annualEntitled', message }], params: { year, used } });
+  throw fieldRefusal(
+    'below_used',
+    'annualEntitled',
+    `${used} days of ${year} are used already, so the entitlement cannot be ${refused.annualEntitled}.`,
+    { year, used },
+  );
 }
 
 export async function setEntitlement(

@@ -1,6 +1,8 @@
 import { approverIdsOf, type FormContent, type FormState } from '@hr-approval/core';
 import { type RawBuilder, sql } from 'kysely';
 
+import { instantText } from '../db/json';
+
 type StoredField = Exclude<keyof FormState, 'content'>;
 
 /** The column of each field that is stored as it is. */
@@ -41,7 +43,8 @@ const columnOf: Record<StoredField, string> = {
 const storedFields = Object.keys(columnOf) as StoredField[];
 
 export function selectFields(fields: StoredField[]): RawBuilder<unknown> {
-  return sql.raw(fields.map((field) => `f.${columnOf[field]} as "${field}"`).join(', '));
+  const valueOf = (column: string): string => (column.endsWith('_at') ? instantText(column) : column);
+  return sql.raw(fields.map((field) => `${valueOf(`f.${columnOf[field]}`)} as "${field}"`).join(', '));
 }
 
 export const stateColumns = sql`${selectFields(storedFields)}, f.kind, f.data`;

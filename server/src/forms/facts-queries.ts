@@ -14,6 +14,7 @@ import {
 } from '@hr-approval/core';
 import { type RawBuilder, sql } from 'kysely';
 
+import { instantText, wideRows } from '../db/json';
 import type { OrgScope } from '../db/scope';
 import { stateColumns, stateOf, type StateRow } from './columns';
 
@@ -50,10 +51,6 @@ interface FactsRow {
 
 type RecordsRow = { [K in keyof FormRecords]?: FormRecords[K] | null };
 
-function instantText(column: string): RawBuilder<string> {
-  return sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
-}
-
 function dateOf(options: LoadOptions, field: 'startDate' | 'endDate'): RawBuilder<unknown> {
   const edited = options.drafting?.data;
   return edited ? sql`(select ${edited[field]}::date)` : sql.raw(`(f.data->>'${field}')::date`);
@@ -80,11 +77,11 @@ function draftingColumns({ subjectUserId }: NonNullable<LoadOptions['drafting']>
 const recordColumns = sql`,
   (select json_agg(e order by e.id) from (
     select id, round, version, action, step_order as "stepOrder", actor_id as "actorId", actor_name as "actorName",
-      comment, ${instantText('at')} as at, detail
+      comment, ${sql.raw(instantText('at'))} as at, detail
     from form_events where form_id = f.id) e) as timeline,
   (select json_agg(a order by a.id) from (
     select id, form_id as "formId", file_id as "fileId", name, mime_type as "mimeType", size_bytes as "sizeBytes",
-      uploaded_by as "uploadedBy", ${instantText('uploaded_at')} as "uploadedAt", deleted
+      uploaded_by as "uploadedBy", ${sql.raw(instantText('uploaded_at'))} as "uploadedAt", deleted
     from attachments where form_id = f.id and not deleted and f.attachment_count > 0) a) as attachments,
   (select json_agg(o) from (
     select requester_id as "userId", requester_name as "displayName", start_date as "startDate", end_date as "endDate", status
@@ -158,10 +155,11 @@ export async function loadForms(
   options: LoadOptions,
 ): Promise<LoadedForm[]> {
   // Locking in a subquery takes the form before its balances, and evaluates the facts on the row as locked.
-  const { rows } = await sql<StateRow & FactsRow & RecordsRow>`
-    select ${stateColumns}, ${factColumns(scope, options)} ${options.records ? recordColumns : sql``}
-    from (select * from forms f where ${where} ${sql.raw(lockClauses[options.lock ?? 'none'])}) f ${factTables}`.execute(
+  const rows = await wideRows<StateRow & FactsRow & RecordsRow>(
     scope.db,
+    sql`
+    select ${stateColumns}, ${factColumns(scope, options)} ${options.records ? recordColumns : sql``}
+    from (select * from forms f where ${where} ${sql.raw(lockClauses[options.lock ?? 'none'])}) f ${factTables}`,
   );
   return rows.map((row) => ({
     form: stateOf(row),

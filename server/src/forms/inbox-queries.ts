@@ -1,6 +1,7 @@
 import type { CalendarDate, Charges, Counts, FormListQuery } from '@hr-approval/core';
 import { type RawBuilder, sql } from 'kysely';
 
+import { wideRows } from '../db/json';
 import type { Scope } from '../db/scope';
 import { coverableBy } from './access-queries';
 import { selectFields } from './columns';
@@ -59,11 +60,13 @@ export async function inboxIndex(
 export type WaitingRow = OutlineRow & { dueOn: CalendarDate; charges: Charges; teamId: string | null };
 
 /** For ids that `inboxIndex` returned in this same snapshot, and so has already checked. */
-export async function waitingRows({ db }: Scope, ids: string[]): Promise<WaitingRow[]> {
-  const { rows } = await sql<WaitingRow>`
+export function waitingRows({ db }: Scope, ids: string[]): Promise<WaitingRow[]> {
+  return wideRows<WaitingRow>(
+    db,
+    sql`
     select ${outlineColumns}, ${selectFields(['dueOn', 'charges'])}, f.team_id as "teamId"
-    from forms f where f.id = any((select ${ids}::uuid[])::uuid[])`.execute(db);
-  return rows;
+    from forms f where f.id = any((select ${ids}::uuid[])::uuid[])`,
+  );
 }
 
 export async function inboxCounts(scope: Scope): Promise<Counts['inbox']> {

@@ -3,9 +3,12 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { jsonb } from '../db/json';
 import type { OrgScope, Scope } from '../db/scope';
-import { noticeWrites } from '../notifications/queries';
+import { noticeWrites, readByActor } from '../notifications/queries';
 import { readableBy } from './access-queries';
 import { rowOf, writtenColumns } from './columns';
+
+/** What a person does in answer to a notification. */
+const answers = ['approve', 'reject', 'return', 'resubmit'];
 
 const teamOfRequester = sql`(select manager_id from users where id = c.requester_id and active)`;
 
@@ -77,14 +80,18 @@ function* writes(scope: OrgScope, changes: FormChange[]): Generator<RawBuilder<u
     }
   }
 
+  for (const { action, actorId, formId } of events) {
+    if (actorId && answers.includes(action)) yield readByActor(actorId, formId);
+  }
+
   const notices = changes.flatMap(({ notices }) => notices);
   if (notices.length > 0) yield* noticeWrites(scope, notices);
 }
 
 /** Stores forms with their history, inbox rows, balances and notifications in one statement. */
-export async function writeChanges(scope: OrgScope, changes: FormChange[]): Promise<void> {
+export function changesStatement(scope: OrgScope, changes: FormChange[]): RawBuilder<unknown> {
   const parts = [...writes(scope, changes)].map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
-  await sql`with ${sql.join(parts)} select`.execute(scope.db);
+  return sql`with ${sql.join(parts)} select`;
 }
 
 /** Returns the stored files that went with it. */

@@ -14,7 +14,7 @@ import { violatedConstraint } from '../db/errors';
 import type { OrgScope, Scope } from '../db/scope';
 import { readableBy } from './access-queries';
 import { type LoadedForm, loadForms, type LoadOptions } from './facts-queries';
-import { writeChanges } from './save-queries';
+import { changesStatement } from './save-queries';
 
 /** To anyone who may not read a form, it does not exist. */
 export async function openForm(scope: Scope, id: string, options: LoadOptions): Promise<LoadedForm> {
@@ -47,24 +47,30 @@ function announceChanges(scope: OrgScope, changes: FormChange[]): void {
   });
 }
 
+function explainFailure(error: unknown): never {
+  // Two overlapping requests that were both checked before either was stored.
+  if (violatedConstraint(error) !== 'no_overlap') throw error;
+  throw new Refusal('overlap', 'This overlaps other pending or approved leave.');
+}
+
+const isChanged = ({ before, form }: FormChange): boolean => form !== before;
+
 /** Returns how many forms had changed. */
 export async function saveChanges(scope: OrgScope, all: FormChange[]): Promise<number> {
-  const changes = all.filter(({ before, form }) => form !== before);
+  const changes = all.filter(isChanged);
   if (changes.length === 0) return 0;
-  try {
-    await writeChanges(scope, changes);
-  } catch (error) {
-    // Two overlapping requests that were both checked before either was stored.
-    if (violatedConstraint(error) === 'no_overlap')
-      throw new Refusal('overlap', 'This overlaps other pending or approved leave.');
-    throw error;
-  }
+  await changesStatement(scope, changes).execute(scope.db).catch(explainFailure);
   announceChanges(scope, changes);
   return changes.length;
 }
 
-export async function saveAndView(scope: Scope, change: FormChange, records: FormRecords): Promise<FormView> {
-  await saveChanges(scope, [change]);
+/** Ends a request: the view holds only if the transaction then commits. */
+export function saveAndView(scope: Scope, change: FormChange, records: FormRecords): FormView {
   const timeline = [...records.timeline, ...change.events];
-  return viewOf(change.form, change.facts, { ...records, timeline }, scope.caller);
+  const view = viewOf(change.form, change.facts, { ...records, timeline }, scope.caller);
+  if (isChanged(change)) {
+    scope.finishWith(changesStatement(scope, [change]), explainFailure);
+    announceChanges(scope, [change]);
+  }
+  return view;
 }

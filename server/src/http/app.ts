@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { Refusal } from '@hr-approval/core';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 import { serveSignIn } from '../auth/sign-in-site';
 import type { DemoSignIn } from '../auth/sign-in-service';
@@ -40,7 +40,7 @@ export async function buildApp(services: Services, options: AppOptions): Promise
     done();
   });
 
-  await app.register(helmet, {
+  const addSecurityHeaders = helmet({
     // The web app signs in through a pop-up, which has to report back to its opener.
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
@@ -52,6 +52,7 @@ export async function buildApp(services: Services, options: AppOptions): Promise
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => addSecurityHeaders(request.raw, reply.raw, () => done()));
 
   await limitRate(app, services.settings.RATE_LIMIT);
 

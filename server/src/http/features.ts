@@ -32,5 +32,4 @@ export const features: ((api: Api) => void)[] = [
   payrollRoutes,
   peopleRoutes,
   unitRoutes,
-  // One line for each feature.
 ];

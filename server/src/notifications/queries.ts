@@ -20,6 +20,11 @@ function insertNotifications({ org, now }: OrgScope, notices: NoticeDraft[]): Ra
       n(id uuid, "userId" uuid, "formId" uuid, kind text, "aboutName" text)`;
 }
 
+/** Whoever acts on a form has seen what they were told about it. */
+export function readByActor(actorId: string, formId: string): RawBuilder<unknown> {
+  return sql`update notifications set read = true where user_id = ${actorId} and form_id = ${formId} and not read`;
+}
+
 /** A notification goes when its form can no longer be read. */
 function shownTo({ caller }: Scope): RawBuilder<unknown> {
   return sql`n.user_id = ${caller.id}

@@ -49,13 +49,17 @@ export async function colleagueRows(
   search: ColleagueSearch,
   after?: [string, string],
 ): Promise<(Colleague & { sortKey: string })[]> {
+  // A rare name passes over everyone, so the page is found in the index alone, and only its rows are opened.
   const { rows } = await sql<Colleague & { sortKey: string }>`
     select id, display_name as "displayName", sort_key as "sortKey", (select name from units where id = u.unit_id) as "unitName"
-    from users u
-    where active and id <> all(${search.except ?? []}::uuid[])
-      ${search.reports ? sql`and manager_id in ${leadersUnder([caller.id])}` : sql``}
-      and ${holdsWords(search.q, ['u.name_key'])}
-      ${after ? sql`and (sort_key, id) > (${after[0]}, ${after[1]}::uuid)` : sql``}
-    order by sort_key, id limit ${search.limit + 1}`.execute(db);
+    from (
+      select id, sort_key from users u
+      where active and id <> all(${search.except ?? []}::uuid[])
+        ${search.reports ? sql`and manager_id in ${leadersUnder([caller.id])}` : sql``}
+        and ${holdsWords(search.q, ['u.name_key'])}
+        ${after ? sql`and (sort_key, id) > (${after[0]}, ${after[1]}::uuid)` : sql``}
+      order by sort_key, id limit ${search.limit + 1}
+    ) page, lateral (select display_name, unit_id from users where id = page.id offset 0) u
+    order by sort_key, id`.execute(db);
   return rows;
 }

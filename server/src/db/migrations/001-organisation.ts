@@ -66,7 +66,7 @@ export const organisation = `
     foreign key (org_id, unit_id) references units deferrable,
     foreign key (org_id, manager_id) references users deferrable
   );
-  create index users_by_name on users (org_id, sort_key, id);
+  create index users_by_name on users (org_id, sort_key, id) include (name_key, active, manager_id);
   create index users_reports on users (org_id, manager_id, sort_key, id);
   create index users_leading on users (org_id, manager_id) include (id) where team_size > 0;
   create index users_of_unit on users (org_id, unit_id, sort_key, id) include (active);

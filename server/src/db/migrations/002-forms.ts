@@ -1,18 +1,37 @@
-import { appendOnly, tenantTable } from './tenant-table';
+import { appendOnly, tenantTable, withoutStatistics } from './tenant-table';
 
 export const forms = `
+  -- What every list reads comes first, since a row is unpacked only as far as its last column in use.
   create table forms (
     org_id uuid not null,
     id uuid not null,
-    form_type_id uuid not null,
-    kind text not null,
-    requester_id uuid not null,
-    requester_name text not null,
-    subject_user_id uuid,
-    subject_name text,
-    status text not null,
     version int not null,
+    requester_id uuid not null,
+    subject_user_id uuid,
+    -- The requester's present manager, kept by a trigger, so that "who else is away" is one index range.
+    team_id uuid,
+    -- The dates are set only while leave is pending, or approved and not cancelled.
+    start_date date,
+    end_date date,
+    kind text not null,
+    status text not null,
+
+    -- Who may read it: see forms/access-queries.ts.
+    outsider_ids uuid[] not null,
+    routed_ids uuid[] not null,
+    actor_ids uuid[] not null,
+    routed_hr_ids uuid[] not null,
+    -- Who decides now, and who has approved in this round.
+    approver_ids uuid[] not null,
+    approved_ids uuid[] not null,
+
+    form_type_id uuid not null,
+    requester_name text not null,
+    subject_name text,
+    charges jsonb not null,
     data jsonb not null,
+    correction text,
+    needs_recount boolean not null,
     created_at timestamptz not null,
     submitted_at timestamptz,
     submitted_on date,
@@ -26,29 +45,11 @@ export const forms = `
     steps jsonb not null,
     current_step_order int,
     waiting jsonb,
-    -- Who decides now, and who has approved in this round.
-    approver_ids uuid[] not null,
-    approved_ids uuid[] not null,
     hr_approved boolean not null,
     uncovered boolean not null,
     due_on date,
     overdue_on date,
     remind_on date,
-
-    -- Who may read it: see forms/access-queries.ts.
-    actor_ids uuid[] not null,
-    routed_ids uuid[] not null,
-    routed_hr_ids uuid[] not null,
-    outsider_ids uuid[] not null,
-
-    -- The dates are set only while leave is pending, or approved and not cancelled.
-    start_date date,
-    end_date date,
-    charges jsonb not null,
-    correction text,
-    needs_recount boolean not null,
-    -- The requester's present manager, kept by a trigger, so that "who else is away" is one index range.
-    team_id uuid,
 
     primary key (org_id, id),
     foreign key (org_id, form_type_id) references form_types,
@@ -57,6 +58,7 @@ export const forms = `
     constraint no_overlap exclude using gist (requester_id with =, daterange(start_date, end_date, '[]') with &&)
       where (start_date is not null)
   ) with (fillfactor = 85);
+  ${withoutStatistics('forms', 'data', 'submitted_data', 'steps', 'waiting', 'charges')}
   create index forms_of_requester on forms (org_id, requester_id, id);
   create index forms_of_subject on forms (org_id, subject_user_id, id) where subject_user_id is not null;
   create index forms_by_status on forms (org_id, status, id);
@@ -78,14 +80,14 @@ export const forms = `
     execute function follow_manager();
 
   -- The inbox: one row for each person that a form is waiting on, in the order shown.
+  -- It has no foreign key, since only the statement that stores a form writes its rows.
   create table form_waits (
     org_id uuid not null,
     form_id uuid not null,
     user_id uuid not null,
     kind text not null,
     due_on date not null,
-    primary key (org_id, form_id, user_id),
-    foreign key (org_id, form_id) references forms
+    primary key (org_id, form_id, user_id)
   );
   create index form_waits_inbox on form_waits (org_id, user_id, due_on, form_id) include (kind);
   ${tenantTable('form_waits')}
@@ -106,6 +108,7 @@ export const forms = `
     primary key (org_id, form_id, id),
     foreign key (org_id, form_id) references forms
   );
+  ${withoutStatistics('form_events', 'detail', 'comment')}
   create index form_events_decided on form_events (org_id, actor_id, at, form_id)
     where action in ('approve', 'reject', 'return');
   ${tenantTable('form_events')}
@@ -130,6 +133,7 @@ export const forms = `
   create index attachments_by_file on attachments (org_id, file_id) where not deleted;
   ${tenantTable('attachments')}
 
+  -- People are never deleted, and a foreign key would make every decision lock the rows of all HR officers.
   create table notifications (
     org_id uuid not null,
     user_id uuid not null,
@@ -140,10 +144,9 @@ export const forms = `
     about_name text,
     read boolean not null default false,
     at timestamptz not null,
-    primary key (org_id, user_id, id),
-    foreign key (org_id, user_id) references users
+    primary key (org_id, user_id, id)
   );
-  create index notifications_unread on notifications (org_id, user_id) where not read;
+  create index notifications_unread on notifications (org_id, user_id, form_id) where not read;
   ${tenantTable('notifications')}
 
   create table push_tokens (

@@ -1,4 +1,4 @@
-import { tenantTable } from './tenant-table';
+import { tenantTable, withoutStatistics } from './tenant-table';
 
 export const signIn = `
   create table credentials (
@@ -19,7 +19,10 @@ export const signIn = `
     sealed_reply bytea not null,
     created_at timestamptz not null default now(),
     primary key (org_id, id)
-  );
+  ) with (toast_tuple_target = 8160);
+  -- Encrypted bytes do not compress.
+  alter table idempotency_keys alter sealed_reply set storage external;
+  ${withoutStatistics('idempotency_keys', 'sealed_reply')}
   create index idempotency_keys_by_age on idempotency_keys (org_id, created_at);
   ${tenantTable('idempotency_keys')}
 

@@ -11,3 +11,8 @@ export function appendOnly(table: string): string {
     create trigger append_only before update or delete or truncate on ${table}
       for each statement execute function refuse_change();`;
 }
+
+/** For wide columns that no plan depends on. Sorting them is most of what `analyze` would cost. */
+export function withoutStatistics(table: string, ...columns: string[]): string {
+  return `alter table ${table} ${columns.map((column) => `alter ${column} set statistics 0`).join(', ')};`;
+}
