@@ -16,7 +16,7 @@ export { goBack, InnerScreen, TabScreen } from './screen';
 export { ScrollArea } from './scroll-area';
 export { SelectField } from './select-field';
 export { Sheet } from './sheet';
-export { EmptyState, ErrorState, LoadingState, NoMatches, ResourceState } from './states';
+export { EmptyState, LoadingState, NoMatches, ResourceState } from './states';
 export { StatusTag, Tag } from './tag';
 export { Text } from './text';
 export { SearchField, TextField } from './text-field';

@@ -42,7 +42,7 @@ export function NoMatches(): ReactElement {
   return <EmptyState icon="search-off" title={t('common.noMatches')} message={t('common.noMatchesHint')} />;
 }
 
-export function ErrorState({ error, onRetry }: { error: ApiFailure; onRetry(): Promise<unknown> }): ReactElement {
+function ErrorState({ error, onRetry }: { error: ApiFailure; onRetry(): Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const [retrying, setRetrying] = useState(false);

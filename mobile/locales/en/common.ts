@@ -1,6 +1,5 @@
 export const common = {
   appName: 'HR Approval',
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
@@ -14,7 +13,6 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
-  search: 'Search',
   searchByName: 'Search by name',
   clearSearch: 'Clear the search',
   noMatches: 'No matches',

@@ -3,7 +3,6 @@ import type { Wording } from '../wording';
 
 export const common: Wording<typeof en.common> = {
   appName: 'İK Onay',
-  add: 'Ekle',
   all: 'Tümü',
   back: 'Geri',
   cancel: 'Vazgeç',
@@ -17,7 +16,6 @@ export const common: Wording<typeof en.common> = {
   retry: 'Tekrar dene',
   save: 'Kaydet',
   saved: 'Kaydedildi',
-  search: 'Ara',
   searchByName: 'Ada göre ara',
   clearSearch: 'Aramayı temizle',
   noMatches: 'Sonuç bulunamadı',

@@ -46,7 +46,7 @@ export const editor: Wording<typeof en.editor> = {
     compare: 'Karşılaştır',
     here: 'Bu cihazda',
     elsewhere: 'Başka bir cihazda kaydedilen',
-    keepBoth: 'İkisini de sakla (bu cihazdaki yeni taslak olur)',
+    keepBoth: 'İkisini de sakla (yeni taslak açılır)',
     keepMine: 'Yalnızca bu cihazdakini sakla',
     keepTheirs: 'Yalnızca diğerini sakla',
     yes: 'Evet',
