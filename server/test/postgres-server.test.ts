@@ -5,6 +5,7 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'v
 import { openDatabase } from '../src/db/open-database';
 import { createLogger } from '../src/logger';
 import { administer, createTestDatabase, postgresUrl, startTestServer, type TestServer } from './support';
+import { startRelay } from './support/relay';
 
 const open = (url) => openDatabase({ url }, { logger: createLogger('error'), publicUrl: 'https://localhost' });
 const patiently = { timeout: 20_000 };
@@ -80,6 +81,18 @@ describe.skipIf(!postgresUrl)('on a PostgreSQL server (needs TEST_DATABASE_URL)'
       { version: 3 },
       { version: 3 },
     ]);
+  });
+
+  it('gives up a connection whose host has vanished without a word, and opens another', async () => {
+    const { people } = await server.company();
+    const relay = await startRelay(server.databaseUrl);
+    const behindRelay = await startTestServer({ settings: { DATABASE_URL: relay.url, DATABASE_POOL_SIZE: '1' } });
+    onTestFinished(() => relay.cutSilenced().then(behindRelay.close).then(relay.close));
+    const status = async () => (await behindRelay.withToken(people.admin.token).attempt(profileEndpoints.me)).status;
+
+    await behindRelay.call(systemEndpoints.health);
+    relay.silence();
+    expect([await status(), await status()]).toEqual([503, 200]);
   });
 
   it('answers 503 while the database is away, then recovers and tells other processes to catch up', async () => {

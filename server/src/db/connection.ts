@@ -38,6 +38,21 @@ function statementName(text: string, parameterCount: number): string | undefined
   return name;
 }
 
+/**
+ * Statements that are answered at once, or never: keep-alive does not notice a host that has vanished while bytes are
+ * on their way to it. A time-out on the others would cut short honest work.
+ */
+export const promptStatements = {
+  // A read sees one snapshot, so a form and its timeline always agree.
+  beginRead: 'begin isolation level repeatable read read only',
+  beginWrite: 'begin isolation level read committed',
+  endRead: 'end',
+  rollback: 'rollback',
+  ping: 'select 1',
+};
+const promptTexts = Object.values(promptStatements);
+const promptTimeoutMs = 10_000;
+
 export type SendQuery = <Row>(text: string, values?: readonly unknown[]) => Promise<pg.QueryResult<Row & object>>;
 
 /** A connection borrowed from the pool. Queries sent without waiting for each other share one round trip. */
@@ -63,7 +78,13 @@ export async function borrow(pool: pg.Pool): Promise<Connection> {
         process.nextTick(() => stream.uncork());
       }
       try {
-        return await client.query({ text, values: values as unknown[], name: statementName(text, values.length) });
+        const query = {
+          text,
+          values: values as unknown[],
+          name: statementName(text, values.length),
+          query_timeout: promptTexts.includes(text) ? promptTimeoutMs : undefined,
+        };
+        return await client.query(query);
       } catch (error) {
         if (/^(08|57P)/.test(sqlState(error) ?? '')) markBroken();
         throw broken ? new DatabaseUnavailable(error) : error;

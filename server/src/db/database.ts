@@ -6,7 +6,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 
 import { Announcements, type AnnouncementListener } from './announcements';
-import { borrow, queryBuilder, type SendQuery } from './connection';
+import { borrow, promptStatements, queryBuilder, type SendQuery } from './connection';
 import { DatabaseUnavailable } from './errors';
 import type { Announcement, Caller, OrgScope, Scope } from './scope';
 import type { Tables } from './tables';
@@ -96,7 +96,7 @@ export class Database {
     const silence = once(AbortSignal.timeout(pingTimeoutMs), 'abort').then(() => {
       throw new DatabaseUnavailable(new Error('it does not answer'));
     });
-    await Promise.race([sql`select 1`.execute(this.unscoped), silence]);
+    await Promise.race([sql.raw(promptStatements.ping).execute(this.unscoped), silence]);
   }
 
   /** Returns the function that stops listening. */

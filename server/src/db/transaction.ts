@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Endpoint } from '@hr-approval/core';
 import type pg from 'pg';
 
-import { borrow, type SendQuery } from './connection';
+import { borrow, promptStatements, type SendQuery } from './connection';
 import { sqlState } from './errors';
 
 export type Mode = NonNullable<Endpoint['mode']>;
@@ -46,7 +46,7 @@ async function transactOnce<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction
     sent.catch(() => undefined);
     unawaited.push(sent);
   };
-  const end = (statement: 'commit' | 'rollback'): Promise<pg.QueryResult> => {
+  const end = (statement: string): Promise<pg.QueryResult> => {
     open = false;
     const ended = connection.send<object>(statement);
     ended.then(connection.release, connection.release);
@@ -55,17 +55,14 @@ async function transactOnce<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction
 
   let result: T;
   try {
-    // A read sees one snapshot, so a form and its timeline always agree.
-    sendAhead(
-      mode === 'read' ? 'begin isolation level repeatable read read only' : 'begin isolation level read committed',
-    );
+    sendAhead(mode === 'read' ? promptStatements.beginRead : promptStatements.beginWrite);
     result = await work({ send, sendAhead });
   } catch (error) {
-    void end('rollback');
+    void end(promptStatements.rollback);
     throw error;
   }
 
-  const committed = end('commit');
+  const committed = end(mode === 'read' ? promptStatements.endRead : 'commit');
   await Promise.all(unawaited);
   if (mode !== 'read' && (await committed).command !== 'COMMIT') {
     throw new Error('The transaction was rolled back, because an earlier statement failed.');
