@@ -1,5 +1,9 @@
 // Only `deferred-parts` may import this. It is one file because Metro moves whatever two deferred files share into
 // the first load.
+
+// This one is in the first load, but would otherwise be run only at the first tap on a form.
+import '@/components/detail/form-detail-screen';
+
 export { AdminHome } from '@/components/admin/admin-home';
 export { AllFormsScreen } from '@/components/admin/all-forms-screen';
 export { AttachmentList } from '@/components/attachments/attachment-list';
