@@ -2,6 +2,7 @@ import { peopleEndpoints } from '@hr-approval/core';
 import type { Page } from '@playwright/test';
 
 import { approveBy, askLeave, inboxOf } from '../server/test/support';
+import { runImport } from '../server/test/support/people-import';
 import { button, completeSignIn, expect, expectAccessible, row, sheet, shown, test } from './support';
 
 const people = {
@@ -85,11 +86,25 @@ test('someone new is added, invited, and signs in by the link', async ({ newComp
   await expect(phone.getByRole('tab').first()).toBeVisible();
 });
 
+test('without e-mail, Admin home leads to inviting an imported person by hand', async ({ newCompany, signIn }) => {
+  const company = await newCompany({ people });
+  await ask(company, company.people.dev);
+  await runImport(company, 'login,name,manager\n77,Yeni Kişi,lead');
+  const page = await signIn(company.people.admin, { path: '/admin' });
+  await row(page, '1 person has not been invited').click();
+  await expect(shown(page, 'Open each one and tap Invite')).toBeVisible();
+  await row(page, 'Yeni Kişi').click();
+  await expect(button(page, 'Invite')).toBeInViewport();
+  await button(page, 'Invite').click();
+  await expect(page.getByTestId('invitation-link')).toContainText('/auth/invitation/');
+});
+
 test('a reset signs the person out at once', async ({ newCompany, signIn }) => {
   const { admin, dev } = (await newCompany({ people })).people;
   const phone = await signIn(dev);
   const page = await signIn(admin, { path: `/admin/people/${dev.id}` });
   await button(page, 'Reset sign-in').click();
+  await expectAccessible(page);
   await confirm(page, 'Reset sign-in');
   await expect(page.getByTestId('invitation-link')).toBeVisible();
   await expect(phone).toHaveURL(/sign-in/);
@@ -104,6 +119,7 @@ test('the editor rules out loops, offers to move forms, and saves once', async (
   await row(page, 'Manager:').click();
   await expect(row(page, 'Pınar Ak')).toBeVisible();
   await expect(sheet(page).getByText(/İrem Tan|Deniz Su/)).toBeHidden();
+  await expectAccessible(page);
   await row(page, 'Pınar Ak').click();
   await expect(shown(page, '1 more comes along in their team. 1 form is waiting on the old manager.')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Move the waiting form too' }).click();
@@ -192,6 +208,7 @@ test('offboarding hands everything over, and reactivation brings the person back
   }
   await expectAccessible(page);
   await button(page, 'Hand over and deactivate').click();
+  await expectAccessible(page);
   await confirm(page, 'Offboard');
 
   await row(page, 'Reactivate').click();
@@ -247,6 +264,7 @@ test('units are created, renamed, moved and deleted', async ({ newCompany, signI
   await confirm(page, 'Delete unit');
   await confirm(page, 'Delete');
   await expect(shown(page, 'Active people: 3')).toBeVisible();
+  await expectAccessible(page);
   await confirm(page, 'Show the people');
   await expect(page.getByRole('radio', { name: 'All 3' })).toBeVisible();
 });

@@ -73,7 +73,7 @@ export function StepList({ kind, draft, openId, onOpen, openCardRef, onDragging 
           {open && (
             <>
               <StepFields kind={kind} step={step} onChange={edit} />
-              <Row>
+              <Row wrap>
                 <Button
                   grow
                   compact

@@ -13,12 +13,13 @@ interface TrailProps {
   onOpen(id: string | undefined): void;
 }
 
-/** Breadcrumbs, kept scrolled to the level that is open. */
-export function Trail({ top, steps, onOpen }: TrailProps): ReactElement {
+/** Breadcrumbs, kept scrolled to the level that is open. The top level has none. */
+export function Trail({ top, steps, onOpen }: TrailProps): ReactElement | null {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   // Long names are cut short, so that the way up stays in view.
   const width = Math.min(useWindowDimensions().width, sizes.column);
+  if (steps.length === 0) return null;
   const levels = [{ id: undefined, name: top }, ...steps];
   return (
     <ScrollView

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ColleagueField } from '@/components/admin/colleague-field';
-import { Button, Card, InnerScreen, ResourceState, RuledRow, showToast, Text } from '@/components/ui';
+import { Button, Card, FailureNotice, InnerScreen, ResourceState, RuledRow, showToast, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useResource } from '@/hooks/use-resource';
 import { useWrite } from '@/hooks/use-write';
@@ -18,6 +18,7 @@ export function EntitlementsScreen(): ReactElement {
     <InnerScreen title={t('admin.tiles.entitlements')} onRefresh={overview.refresh}>
       {overview.data ? (
         <>
+          <FailureNotice error={overview.error} onRetry={overview.refresh} />
           <Missing {...overview.data} />
           <ColleagueField
             label={t('entitlements.onePerson')}

@@ -36,7 +36,7 @@ export function PeopleFilterSheet(props: FilterProps & { visible: boolean; onClo
   const gapChoices = personGaps.map((value) => ({ value, label: t(`people.filters.gaps.${value}`) }));
   const signInChoices = signInStates.map((value) => ({ value, label: t(`people.signIn.states.${value}`) }));
   const footer = (
-    <Row>
+    <Row wrap>
       <Button grow variant="soft" tone="neutral" label={t('common.clear')} onPress={() => onChange(noPeopleFilters)} />
       <Button grow label={t('common.done')} onPress={onClose} />
     </Row>

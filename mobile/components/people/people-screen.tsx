@@ -90,7 +90,7 @@ export function PeopleScreen(): ReactElement {
       <Text variant="small" color="secondary" role="status">
         {t(selection.full ? 'people.selectionFull' : 'people.selected', { count: selection.people.length })}
       </Text>
-      <Row>
+      <Row wrap>
         <Button
           grow
           variant="soft"
@@ -134,7 +134,7 @@ export function PeopleScreen(): ReactElement {
       {!narrowed && counts?.employee === 1 && (
         <>
           <InlineNotice title={t('people.aloneTitle')} message={t('people.aloneMessage')} />
-          <Row>
+          <Row wrap>
             <Button grow variant="soft" label={t('people.add')} onPress={addPerson} />
             <Button grow variant="soft" label={t('people.import')} onPress={importPeople} />
           </Row>

@@ -99,7 +99,7 @@ function PersonEditor({ person, onRefresh }: { person: Person; onRefresh(): Prom
       {own && !write.error && !form.draft.roles.includes('admin') && (
         <InlineNotice tone="warning" message={t('people.editor.losingAdmin')} />
       )}
-      <Row>
+      <Row wrap>
         <Button grow variant="soft" tone="neutral" label={t('people.editor.undo')} onPress={discard} />
         <Button grow label={t('common.save')} disabled={!online} loading={write.pending} onPress={save} />
       </Row>

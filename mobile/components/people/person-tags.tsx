@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Row, Tag } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 
-export const signInTones: Record<SignInState, Tone> = {
+const signInTones: Record<Exclude<SignInState, 'ready'>, Tone> = {
   none: 'neutral',
   invited: 'info',
   expired: 'warning',
-  ready: 'success',
 };
 
 /** What sets a person apart from an ordinary active employee. */

@@ -2,14 +2,13 @@ import { peopleEndpoints, type InvitedPerson, type Person } from '@hr-approval/c
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ConfirmSheet, FailureNotice, Row, Section, Tag, Text } from '@/components/ui';
+import { Button, Card, ConfirmSheet, FailureNotice, Row, Section, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
 import { useWrite } from '@/hooks/use-write';
 
 import { InvitationSheet } from './invitation-sheet';
-import { signInTones } from './person-tags';
 
 type SignInTask = 'invite' | 'revoke' | 'reset';
 
@@ -52,10 +51,7 @@ export function SignInSection({ person }: { person: Person }): ReactElement {
   return (
     <Section title={t('people.signIn.title')}>
       <Card>
-        <Tag tone={signInTones[signIn]} label={t(`people.signIn.states.${signIn}`)} />
-        <Text variant="small" color="secondary">
-          {t(`people.signIn.notes.${signIn}`, { date: expiry && format.dateTime(expiry) })}
-        </Text>
+        <Text color="secondary">{t(`people.signIn.notes.${signIn}`, { date: expiry && format.dateTime(expiry) })}</Text>
         {!asking && <FailureNotice error={invite.error} />}
         {!own && (
           <Row wrap>

@@ -113,7 +113,7 @@ export const people = {
       none: 'They cannot sign in until they have been invited.',
       invited: 'The link has not been used yet. It works until {{date}}.',
       expired: 'The link ran out unused on {{date}}.',
-      ready: 'They have chosen a password.',
+      ready: 'They have chosen a password, and can sign in.',
     },
     invite: {
       first: 'Invite',

@@ -30,7 +30,7 @@ export const audit: Wording<typeof en.audit> = {
     'holiday.added': '{{actor}} bir tatil ekledi: {{target}}',
     'holiday.changed': '{{actor}} bir tatili değiştirdi: {{target}}',
     'holiday.removed': '{{actor}} bir tatili sildi: {{target}}',
-    'holidays.imported': "{{actor}} Türkiye'nin resmî tatillerini ekledi",
+    'holidays.imported': '{{actor}} Türkiye’nin resmî tatillerini ekledi',
     'settings.changed': '{{actor}} iş günü ve hatırlatma ayarlarını değiştirdi',
     'entitlement.set': '{{actor}}, {{target}} için {{year}} izin hakkını belirledi',
     'entitlements.filled': '{{actor}} izin hakkı olmayan herkese hak tanımladı',

@@ -9,7 +9,7 @@ export const calendar: Wording<typeof en.calendar> = {
     emptyHint: 'Buraya eklenen tatiller izinden düşülmez.',
     add: 'Tatil ekle',
     edit: 'Tatili düzenle',
-    addTurkey: "Türkiye'nin resmî tatillerini ekle",
+    addTurkey: 'Türkiye’nin resmî tatillerini ekle',
     addedTurkey_one: '{{count}} tatil eklendi',
     addedTurkey_other: '{{count}} tatil eklendi',
     name: 'Tatil adı',
@@ -26,7 +26,7 @@ export const calendar: Wording<typeof en.calendar> = {
   },
   settings: {
     week: 'İzinden sayılan günler',
-    weekHint: "Türkiye'de birçok iş yeri cumartesiyi de sayar.",
+    weekHint: 'Türkiye’de birçok iş yeri cumartesiyi de sayar.',
     weekEmpty: 'En az bir gün seçin.',
     weekEffect:
       'Kaydettiğinizde bekleyen izinler yeniden hesaplanır. Gün sayısı değişen onaylı izinler düzeltilmek üzere Yönetim sayfasında listelenir.',

@@ -10,7 +10,7 @@ export const chains: Wording<typeof en.chains> = {
   undo: 'Geri al',
   sentence: {
     label: 'Onay sırası',
-    empty: "Adım yok: her form İK'ya gider",
+    empty: 'Adım yok: her form İK’ya gider',
     manager: 'Yöneticisi',
     manager2: 'Bir üst yöneticisi',
     hr: 'Herhangi bir İK yetkilisi',
@@ -44,7 +44,7 @@ export const chains: Wording<typeof en.chains> = {
       manager: 'Yöneticisi olmayan çalışanlarda atlanır.',
       manager2: 'Bir üst yöneticisi olmayan çalışanlarda atlanır.',
       role: 'Bu roldeki herkes görür; verilen ilk karar geçerlidir.',
-      user: "Bu kişi karar veremiyorsa (örneğin kendi formunda) İK'ya gider.",
+      user: 'Bu kişi karar veremiyorsa (örneğin kendi formunda) İK’ya gider.',
     },
     addConditions: 'Koşul ekle',
     conditions: 'Koşullar',
@@ -87,7 +87,7 @@ export const chains: Wording<typeof en.chains> = {
     outcome: {
       clean: 'Sorunsuz ilerliyor',
       skips: 'Adım atlanıyor',
-      fallback: "İK'ya yönleniyor",
+      fallback: 'İK’ya yönleniyor',
       twice: 'Aynı onaycıya iki kez gidiyor',
       nobody: 'Onaycısı yok',
     },

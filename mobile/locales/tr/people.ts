@@ -117,7 +117,7 @@ export const people: Wording<typeof en.people> = {
       none: 'Davet edilene kadar giriş yapamaz.',
       invited: 'Bağlantı henüz kullanılmadı. Son geçerlilik: {{date}}.',
       expired: 'Bağlantının süresi kullanılmadan doldu ({{date}}).',
-      ready: 'Şifresini belirledi.',
+      ready: 'Şifresini belirledi, giriş yapabilir.',
     },
     invite: {
       first: 'Davet et',
@@ -168,7 +168,7 @@ export const people: Wording<typeof en.people> = {
     hint: 'Askerlik veya doğum izni gibi uzun aralar için. Ekibi kendisine bağlı kalır.',
     title: '{{name}} pasife alınsın mı?',
     message:
-      "Oturumları hemen kapanır ve vekâletleri sona erer. Onayını bekleyen formlar sonraki onaycıya veya İK'ya geçer.",
+      'Oturumları hemen kapanır ve vekâletleri sona erer. Onayını bekleyen formlar sonraki onaycıya veya İK’ya geçer.',
     done: '{{name}} pasife alındı',
   },
   reactivate: {
@@ -200,13 +200,13 @@ export const people: Wording<typeof en.people> = {
         count_other: 'Onayını bekleyen {{count, number}} form',
         handed:
           'Devralan: {{name}}. Role bağlı adımlar ve devralanın karar veremeyeceği formlar yeniden yönlendirilir.',
-        unhanded: "Yeni yöneticiye veya İK'ya yönlendirilir",
+        unhanded: 'Yeni yöneticiye veya İK’ya yönlendirilir',
       },
       chains: {
         count_one: '{{count, number}} onay zincirinde adı geçiyor',
         count_other: '{{count, number}} onay zincirinde adı geçiyor',
-        handed: "Yerine {{name}} atanır. Onay bekleyen formlarda bu adım İK'ya gider.",
-        unhanded: "Zincir düzenlenene kadar bu adımlar İK'ya gider",
+        handed: 'Yerine {{name}} atanır. Onay bekleyen formlarda bu adım İK’ya gider.',
+        unhanded: 'Zincir düzenlenene kadar bu adımlar İK’ya gider',
       },
       coverReceived: {
         count_one: 'Üstlendiği {{count, number}} vekâlet',
