@@ -28,7 +28,7 @@ const facts = {
 
 const act = (form, actor, action) => decide(new FormChange(form, facts), actor, action, 'Because');
 const data = formInputSchema.parse({ startDate: '2027-04-05', endDate: '2027-04-06' });
-const draft = createDraft('form', { id: 'type', kind: 'leave' }, requester, { data }, facts).form;
+const draft = createDraft('form', { id: 'type', orgId: 'org', kind: 'leave' }, requester, { data }, facts).form;
 const atManager = act(draft, requester, 'submit').form;
 const atHr = act(atManager, manager, 'approve').form;
 

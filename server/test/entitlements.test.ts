@@ -119,8 +119,8 @@ describe('opening the year', () => {
     expect(await open(body)).toEqual(preview);
     expect(await open(body)).toMatchObject({ copied: 0, alreadySet: 2, carriedDays: 0 });
     expect(await years(worker)).toEqual([
-      { year: 2028, base: 14, carriedIn: 9, carriedOut: 0, annualEntitled: 23, annualUsed: 0 },
-      { year: 2027, base: 14, carriedIn: 0, carriedOut: 9, annualEntitled: 5, annualUsed: 5 },
+      { userId: worker.id, year: 2028, base: 14, carriedIn: 9, carriedOut: 0, annualEntitled: 23, annualUsed: 0 },
+      { userId: worker.id, year: 2027, base: 14, carriedIn: 0, carriedOut: 9, annualEntitled: 5, annualUsed: 5 },
     ]);
     expect((await years(officer))[0]).toMatchObject({ base: 26, carriedIn: 20 });
     expect(await years(leaver)).toMatchObject([{ year: 2027, carriedOut: 0 }]);

@@ -9,7 +9,7 @@ const holidayFields = z.object({ date: calendarDateSchema, name: textUpTo(100).m
 export const holidayInputSchema = holidayFields.extend({ halfDay: z.boolean().default(false) });
 export type HolidayInput = z.infer<typeof holidayInputSchema>;
 
-const holidaySchema = holidayFields.extend({ id: idSchema });
+const holidaySchema = holidayFields.extend({ id: idSchema, orgId: idSchema });
 export type Holiday = z.infer<typeof holidaySchema>;
 
 export const reminderDayLimits = { min: 1, max: 30 };

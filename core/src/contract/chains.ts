@@ -107,7 +107,7 @@ export const chainEndpoints = defineEndpoints({
     path: '/admin/form-types',
     summary: 'Every form type with its chain',
     access: 'admin',
-    response: pageOf(chainSchema.extend({ id: idSchema, active: z.boolean() })),
+    response: pageOf(chainSchema.extend({ id: idSchema, orgId: idSchema, active: z.boolean() })),
   },
   get: {
     method: 'GET',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { yearSchema } from './calendar';
-import { idParams, pageOf, personRefSchema, textUpTo } from './common';
+import { idParams, idSchema, pageOf, personRefSchema, textUpTo } from './common';
 import { defineEndpoints } from './endpoint';
 import { balanceSchema } from './profile';
 
@@ -10,6 +10,7 @@ export const entitledDaysSchema = z.number().min(0).max(maxEntitledDays).multipl
 
 /** `annualEntitled` is `base + carriedIn - carriedOut`. */
 const entitlementSchema = balanceSchema.extend({
+  userId: idSchema,
   base: z.number(),
   carriedIn: z.number(),
   carriedOut: z.number(),

@@ -54,6 +54,7 @@ export type Attachment = z.infer<typeof attachmentSchema>;
 
 const formHeaderSchema = z.object({
   id: idSchema,
+  orgId: idSchema,
   formTypeId: idSchema,
   /** Null in the subject's view of a disciplinary form. */
   requesterId: idSchema.nullable(),
@@ -135,6 +136,7 @@ export type FormView = z.infer<typeof formViewSchema>;
 
 const formTypeSchema = z.object({
   id: idSchema,
+  orgId: idSchema,
   kind: z.enum(formKinds),
   name: z.string(),
   active: z.boolean(),

@@ -18,6 +18,8 @@ export type YearBalance = z.infer<typeof balanceSchema>;
 const meSchema = z.object({
   id: idSchema,
   orgId: idSchema,
+  /** The ID token's `sub`. */
+  authSubject: z.string(),
   displayName: z.string(),
   login: z.string(),
   unitId: idSchema.nullable(),

@@ -30,6 +30,7 @@ export type TimelineDetail = z.infer<typeof timelineDetailSchema>;
 export const timelineEntrySchema = z.object({
   /** Counts from 1 within the form. */
   id: z.int(),
+  formId: idSchema,
   round: z.int(),
   /** The form's version after this entry, so a conflict can say what happened since. */
   version: z.int(),

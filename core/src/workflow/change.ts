@@ -47,6 +47,7 @@ export class FormChange {
     const { eventCount, round, version } = this.form;
     this.events.push({
       id: eventCount,
+      formId: this.form.id,
       round,
       version,
       action,

@@ -1,7 +1,7 @@
 import { totalDays } from '../calendar';
 import type { FormKind } from '../contract/common';
 import type { FormContent, FormInput } from '../contract/form-data';
-import { invalidField, fieldRefusal, Refusal } from '../contract/problems';
+import { fieldRefusal, invalidField, Refusal } from '../contract/problems';
 import { chargeDraft } from '../leave';
 import { FormChange } from './change';
 import { requireAction } from './permissions';
@@ -52,13 +52,14 @@ export function editDraft(change: FormChange, actor: Actor, input: DraftInput): 
 
 export function createDraft(
   id: string,
-  type: { id: string; kind: FormKind },
+  type: { id: string; orgId: string; kind: FormKind },
   actor: Actor,
   input: DraftInput,
   facts: FormFacts,
 ): FormChange {
   const blank: FormState = {
     id,
+    orgId: type.orgId,
     formTypeId: type.id,
     ...contentOf(type.kind, input.data, facts),
     requesterId: actor.id,

@@ -16,6 +16,7 @@ export interface WaitingStep {
 
 export interface FormState extends Parties, RoundProgress {
   id: string;
+  orgId: string;
   formTypeId: string;
   content: FormContent;
   requesterName: string;

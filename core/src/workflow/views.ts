@@ -15,6 +15,7 @@ import { startsSoonDays } from './waiting';
 
 type ShownAsIs =
   | 'id'
+  | 'orgId'
   | 'formTypeId'
   | 'requesterName'
   | 'subjectName'
@@ -71,6 +72,7 @@ function headerOf(form: FormOutline, reader: Actor, today: CalendarDate, overdra
   const approvers = form.waiting?.step.approvers;
   const header = {
     id: form.id,
+    orgId: form.orgId,
     formTypeId: form.formTypeId,
     requesterId: form.requesterId,
     requesterName: form.requesterName,

@@ -130,3 +130,6 @@ export async function redeemInvitation(
     .executeTakeFirst();
   return numUpdatedRows > 0;
 }
+
+/** On `users` aliased `u`: what `accountIdOf` gives. */
+export const authSubject = sql<string>`u.org_id || '.' || u.id`;

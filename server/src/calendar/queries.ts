@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange, Holiday, WorkSettings } from '@hr-approva
 
 import type { OrgScope } from '../db/scope';
 
-const holidayColumns = ['id', 'date', 'name', 'half_day as halfDay'] as const;
+const holidayColumns = ['id', 'org_id as orgId', 'date', 'name', 'half_day as halfDay'] as const;
 
 export function selectHolidays(
   { db }: OrgScope,
@@ -24,8 +24,8 @@ export function selectHoliday({ db }: OrgScope, id: string): Promise<Holiday | u
   return db.selectFrom('holidays').select(holidayColumns).where('id', '=', id).executeTakeFirst();
 }
 
-export async function insertHolidays({ db, org }: OrgScope, holidays: Holiday[]): Promise<void> {
-  const rows = holidays.map(({ halfDay, ...holiday }) => ({ ...holiday, org_id: org.id, half_day: halfDay }));
+export async function insertHolidays({ db }: OrgScope, holidays: Holiday[]): Promise<void> {
+  const rows = holidays.map(({ orgId, halfDay, ...holiday }) => ({ ...holiday, org_id: orgId, half_day: halfDay }));
   await db.insertInto('holidays').values(rows).execute();
 }
 

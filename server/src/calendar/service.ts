@@ -65,7 +65,7 @@ async function refuseTwin(scope: OrgScope, { id, date, name }: Holiday): Promise
 }
 
 export async function addHoliday(scope: Scope, input: HolidayInput): Promise<Holiday> {
-  const holiday = { id: newId(), ...input };
+  const holiday = { id: newId(), orgId: scope.org.id, ...input };
   await refuseTwin(scope, holiday);
   await insertHolidays(scope, [holiday]);
   await recordAudit(scope, { action: 'holiday.added', targetId: holiday.id, targetName: holiday.name, after: input });
@@ -107,7 +107,7 @@ export async function addTurkishHolidays(scope: Scope, year: number): Promise<Ho
   }
   const missing = missingTurkishHolidays(year, await selectHolidays(scope, datesOfYear(year)));
   if (missing.length === 0) return [];
-  const added = missing.map((holiday) => ({ id: newId(), ...holiday }));
+  const added = missing.map((holiday) => ({ id: newId(), orgId: scope.org.id, ...holiday }));
   await insertHolidays(scope, added);
   await recordAudit(scope, { action: 'holidays.imported', after: { year, holidays: added.length } });
   await recountLeave(scope, datesOfYear(year));

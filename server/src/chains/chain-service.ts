@@ -2,6 +2,7 @@ import {
   type Chain,
   type ChainVersion,
   type FieldProblem,
+  type FormType,
   invalidFields,
   type NamedStep,
   type Page,
@@ -55,13 +56,18 @@ export async function requireChain(scope: OrgScope, formTypeId: string): Promise
   return chain;
 }
 
-export async function listChains(scope: OrgScope): Promise<(Chain & { id: string; active: boolean })[]> {
+export async function listChains(scope: OrgScope): Promise<(Chain & FormType)[]> {
   const chains = await selectChains(scope);
   const mentioned = await selectMentions(
     scope,
     chains.flatMap(({ steps }) => steps),
   );
-  return chains.map((chain) => ({ ...viewOf(chain, mentioned), id: chain.id, active: chain.active }));
+  return chains.map((chain) => ({
+    ...viewOf(chain, mentioned),
+    id: chain.id,
+    orgId: scope.org.id,
+    active: chain.active,
+  }));
 }
 
 export async function readChain(scope: OrgScope, formTypeId: string): Promise<Chain> {

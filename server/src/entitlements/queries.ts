@@ -9,7 +9,7 @@ export interface EntitlementFigure {
   annualEntitled: number;
 }
 
-const entitlementColumns = sql`b.year, b.entitled as "annualEntitled", b.used as "annualUsed", b.base,
+const entitlementColumns = sql`b.user_id as "userId", b.year, b.entitled as "annualEntitled", b.used as "annualUsed", b.base,
   b.carried_in as "carriedIn", b.carried_out as "carriedOut"`;
 
 export function selectPerson({ db }: OrgScope, id: string): Promise<PersonRef | undefined> {

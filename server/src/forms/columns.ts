@@ -8,6 +8,7 @@ type StoredField = Exclude<keyof FormState, 'content'>;
 /** The column of each field that is stored as it is. */
 const columnOf: Record<StoredField, string> = {
   id: 'id',
+  orgId: 'org_id',
   formTypeId: 'form_type_id',
   requesterId: 'requester_id',
   requesterName: 'requester_name',

@@ -37,7 +37,13 @@ async function startDraft(scope: Scope, input: NewFormInput): Promise<FormChange
     throw new Refusal('not_allowed', 'Only approvers start disciplinary forms.');
   }
   const id = newId({ msecs: scope.now.getTime() });
-  return createDraft(id, { id: input.formTypeId, kind: found.kind }, scope.caller, input, found.facts);
+  return createDraft(
+    id,
+    { id: input.formTypeId, orgId: scope.org.id, kind: found.kind },
+    scope.caller,
+    input,
+    found.facts,
+  );
 }
 
 export async function previewForm(scope: Scope, input: NewFormInput): Promise<FormPreview> {

@@ -76,7 +76,7 @@ function draftingColumns({ subjectUserId }: NonNullable<LoadOptions['drafting']>
 
 const recordColumns = sql`,
   (select json_agg(e order by e.id) from (
-    select id, round, version, action, step_order as "stepOrder", actor_id as "actorId", actor_name as "actorName",
+    select id, form_id as "formId", round, version, action, step_order as "stepOrder", actor_id as "actorId", actor_name as "actorName",
       comment, ${sql.raw(instantText('at'))} as at, detail
     from form_events where form_id = f.id) e) as timeline,
   (select json_agg(a order by a.id) from (

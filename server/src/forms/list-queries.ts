@@ -11,6 +11,7 @@ export type DecidedRow = OutlineRow & NonNullable<FormRow['myDecision']>;
 
 export const outlineColumns = sql`${selectFields([
   'id',
+  'orgId',
   'formTypeId',
   'requesterId',
   'requesterName',

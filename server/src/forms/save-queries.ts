@@ -21,10 +21,10 @@ function formRows(rows: Record<string, unknown>[]): RawBuilder<unknown> {
   return sql`jsonb_populate_recordset(null::forms, ${jsonb(rows)}) c`;
 }
 
-function insertForms({ org }: OrgScope, changes: FormChange[]): RawBuilder<unknown> {
+function insertForms(changes: FormChange[]): RawBuilder<unknown> {
   const columns = sql.raw(writtenColumns.join(', '));
-  return sql`insert into forms (org_id, team_id, ${columns})
-    select ${org.id}::uuid, ${teamOfRequester}, ${columns} from ${formRows(changes.map(({ form }) => rowOf(form)))}`;
+  return sql`insert into forms (team_id, ${columns})
+    select ${teamOfRequester}, ${columns} from ${formRows(changes.map(({ form }) => rowOf(form)))}`;
 }
 
 /** Sends only the columns that some change touched. */
@@ -43,7 +43,7 @@ function* writes(scope: OrgScope, changes: FormChange[]): Generator<RawBuilder<u
   const orgId = sql`${scope.org.id}::uuid`;
 
   const created = changes.filter(({ before }) => before.version === 0);
-  if (created.length > 0) yield insertForms(scope, created);
+  if (created.length > 0) yield insertForms(created);
   const updated = changes.filter(({ before }) => before.version > 0);
   if (updated.length > 0) yield updateForms(updated);
 
@@ -67,7 +67,7 @@ function* writes(scope: OrgScope, changes: FormChange[]): Generator<RawBuilder<u
       on conflict (org_id, form_id, user_id) do update set due_on = excluded.due_on`;
   }
 
-  const events = changes.flatMap(({ form, events }) => events.map((event) => ({ ...event, formId: form.id })));
+  const events = changes.flatMap((change) => change.events);
   if (events.length > 0) {
     yield sql`insert into form_events (org_id, form_id, id, round, version, action, step_order, actor_id, actor_name, comment, at, detail)
       select ${orgId}, e.* from jsonb_to_recordset(${jsonb(events)}) e("formId" uuid, id int, round int, version int, action text,

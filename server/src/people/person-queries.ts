@@ -12,7 +12,7 @@ import {
 } from '@hr-approval/core';
 import { type RawBuilder, sql } from 'kysely';
 
-import { invitationExpiry, signInState } from '../auth/credential-queries';
+import { authSubject, invitationExpiry, signInState } from '../auth/credential-queries';
 import { jsonb } from '../db/json';
 import type { OrgScope } from '../db/scope';
 import { address } from '../mail/queries';
@@ -26,7 +26,8 @@ export type PersonRecord = Pick<
 >;
 
 function personColumns(scope: OrgScope): RawBuilder<unknown> {
-  return sql`u.id, u.org_id as "orgId", u.display_name as "displayName", u.login, u.email, u.roles, u.locale, u.active,
+  return sql`u.id, u.org_id as "orgId", ${authSubject} as "authSubject",
+    u.display_name as "displayName", u.login, u.email, u.roles, u.locale, u.active,
     u.unit_id as "unitId", (select name from units where id = u.unit_id) as "unitName",
     u.manager_id as "managerId", (select display_name from users where id = u.manager_id) as "managerName",
     coalesce((select not active from users where id = u.manager_id), false) as "managerInactive",

@@ -1,13 +1,14 @@
 import { type Colleague, type Language, type Me, type NamedCalendar, type PageQuery } from '@hr-approval/core';
 import { sql } from 'kysely';
 
+import { authSubject } from '../auth/credential-queries';
 import type { OrgScope, Scope } from '../db/scope';
 import { holdsWords } from '../people/filter-queries';
 import { leadersUnder } from '../people/tree-queries';
 
 export async function loadProfile({ db, caller }: Scope): Promise<Me> {
   const { rows } = await sql<Me>`
-    select u.id, u.org_id as "orgId", u.display_name as "displayName", u.login, u.unit_id as "unitId",
+    select u.id, u.org_id as "orgId", ${authSubject} as "authSubject", u.display_name as "displayName", u.login, u.unit_id as "unitId",
       u.manager_id as "managerId", u.roles, u.locale, u.active,
       u.team_size > 0 as "hasReports",
       (select json_build_object('id', id, 'code', code, 'name', name, 'timezone', timezone) from organisations where id = u.org_id) as organisation,

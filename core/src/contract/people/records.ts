@@ -26,6 +26,7 @@ export const moveLimit = 200;
 
 export const personSchema = personRefSchema.extend({
   orgId: idSchema,
+  authSubject: z.string(),
   login: z.string(),
   email: z.string().nullable(),
   unitId: idSchema.nullable(),
