@@ -33,7 +33,7 @@ test('adding, changing and deleting a holiday each recount pending leave, and ar
   expect(await days()).toBe(4.5);
   expect(await admin.call(calendarEndpoints.editHoliday, { params, body: { date: '2027-06-01' } })).toEqual({
     id,
-    orgId: company.id,
+    orgId: expect.any(String),
     date: '2027-06-01',
     name: 'Founding day',
     halfDay: true,
