@@ -8,8 +8,10 @@ test('a decision arrives as a push that opens its form', async ({ newCompany, si
   const { id, version } = await createLeave(company, deniz);
   const page = await signIn(deniz, { path: '/my-forms' });
   await expect(page.getByTestId('my-form')).toContainText('Pending');
+  // Away first, so that the stream waited for cannot be the old page's.
+  await page.goto('about:blank');
   const listening = page.waitForResponse('**/events');
-  await page.reload();
+  await page.goto('/app/my-forms');
   await listening;
 
   await murat.call(formEndpoints.decide, {
