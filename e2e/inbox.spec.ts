@@ -151,6 +151,7 @@ for (const live of [true, false]) {
     await expect(page.getByRole('checkbox', { name: /Disciplinary/ })).toBeDisabled();
     await expectAccessible(page);
     await button(page, 'Approve 3').click();
+    await expect(sheet(page)).toContainText(`3 of the people would be away on ${springText(0)}.`);
 
     // It is waiting again, but not as it was when it was selected.
     await decideOn(emre, await decideOn(hakan, forms[1]!, 'return', 'Check the dates.'), 'resubmit');

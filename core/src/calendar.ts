@@ -37,6 +37,20 @@ export function rangesOverlap(a: DateRange, b: DateRange): boolean {
   return a.startDate <= b.endDate && b.startDate <= a.endDate;
 }
 
+/** The first date on which the most people are away together, or null if nobody is away beside another. */
+export function busiestDate(
+  absences: (DateRange & { userId: string })[],
+): { date: CalendarDate; people: number } | null {
+  // The number away rises only where an absence starts.
+  const starts = absences.map(({ startDate }) => startDate).sort();
+  const counts = starts.map((date) => {
+    const away = absences.filter((absence) => rangesOverlap(absence, { startDate: date, endDate: date }));
+    return { date, people: new Set(away.map(({ userId }) => userId)).size };
+  });
+  const most = Math.max(2, ...counts.map(({ people }) => people));
+  return counts.find(({ people }) => people === most) ?? null;
+}
+
 // date-fns works in the device's zone, where clock changes can remove midnight but never noon.
 function localNoon(date: CalendarDate): Date {
   return new Date(`${date}T12:00:00`);

@@ -4,6 +4,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import {
   addWorkingDays,
+  busiestDate,
   chargeDates,
   checkLeave,
   daysByYear,
@@ -103,4 +104,19 @@ describe('cases from other leave systems', () => {
       if (expected.byYear) expect(Object.fromEntries(daysByYear(charges))).toEqual(expected.byYear);
     });
   }
+});
+
+test.each([
+  ['nobody', [], null],
+  ['one after the other', ['a 02 03', 'b 04 05'], null],
+  ['a shared last and first day', ['b 04 05', 'a 02 04'], { date: '2027-08-04', people: 2 }],
+  ['the earlier of two peaks', ['c 16 16', 'a 02 20', 'b 09 10'], { date: '2027-08-09', people: 2 }],
+  ['a later and higher peak', ['a 02 20', 'b 03 03', 'c 09 16', 'd 16 17'], { date: '2027-08-16', people: 3 }],
+])('the busiest date of %s', (_name, written, expected) => {
+  const absences = written.map((text) => text.split(' '));
+  expect(
+    busiestDate(
+      absences.map(([userId, from, to]) => ({ userId, startDate: `2027-08-${from}`, endDate: `2027-08-${to}` })),
+    ),
+  ).toEqual(expected);
 });

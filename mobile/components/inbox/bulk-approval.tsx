@@ -1,4 +1,4 @@
-import { formEndpoints, type BulkResult, type FormRow } from '@hr-approval/core';
+import { busiestDate, formEndpoints, type BulkResult, type FormRow } from '@hr-approval/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { DecisionFacts } from '@/components/decisions/decision-facts';
 import { FormSummary } from '@/components/decisions/form-summary';
 import { NewsNotice } from '@/components/decisions/news-notice';
-import { Button, Card, ConfirmSheet, FailureNotice, OfflineNotice, Sheet, showToast } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  FailureNotice,
+  InlineNotice,
+  OfflineNotice,
+  Sheet,
+  showToast,
+} from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
 import { useOpenForm } from '@/hooks/use-open-form';
 import { useWrite } from '@/hooks/use-write';
@@ -56,6 +66,7 @@ export function BulkApproval({ rows, listed, onApproved, onClose }: BulkApproval
       onConfirm={() => void approve()}
       onClose={() => !decide.pending && onClose()}
     >
+      <Overlap rows={rows} />
       {rows.map((row) => (
         <Card key={row.id}>
           <FormSummary form={row}>
@@ -65,6 +76,27 @@ export function BulkApproval({ rows, listed, onApproved, onClose }: BulkApproval
         </Card>
       ))}
     </ConfirmSheet>
+  );
+}
+
+/** Each row counts only leave that is approved already, so none of them shows what the others add. */
+function Overlap({ rows }: { rows: FormRow[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const busiest = busiestDate(
+    rows.flatMap(({ kind, data, requesterId }) =>
+      kind === 'leave' && data.startDate && data.endDate && requesterId
+        ? [{ userId: requesterId, startDate: data.startDate, endDate: data.endDate }]
+        : [],
+    ),
+  );
+  return (
+    busiest && (
+      <InlineNotice
+        tone="warning"
+        message={t('inbox.bulk.overlap', { people: busiest.people, date: format.shortDate(busiest.date) })}
+      />
+    )
   );
 }
 

@@ -25,6 +25,7 @@ export const inbox = {
     title_one: 'Approve {{count}} leave request?',
     title_other: 'Approve {{count}} leave requests?',
     message: 'Each is decided by itself. One that has changed is left for you to look at again.',
+    overlap: 'These requests overlap: {{people}} of the people would be away on {{date}}.',
     done_one: '{{count}} request approved',
     done_other: '{{count}} requests approved',
     partly: '{{done}} of {{count}} approved',

@@ -31,6 +31,7 @@ export const inbox: Wording<typeof en.inbox> = {
     title_one: '{{count}} izin talebi onaylansın mı?',
     title_other: '{{count}} izin talebi onaylansın mı?',
     message: 'Her talep ayrı işlenir. Değişen bir talep onaylanmaz, yeniden incelemeniz için bekler.',
+    overlap: 'Bu talepler çakışıyor: {{date}} tarihinde talep sahiplerinden {{people}} kişi izinli olacak.',
     done_one: '{{count}} talep onaylandı',
     done_other: '{{count}} talep onaylandı',
     partly: '{{count}} talepten {{done}} tanesi onaylandı',
