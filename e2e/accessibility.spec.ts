@@ -70,6 +70,17 @@ test("an employee's returned form, a form about them, and signing out", async ({
   await expectAccessible(page);
 });
 
+test('inviting by e-mail', async ({ newCompany, signIn }) => {
+  const { people } = await newCompany({ people: smallTeam });
+  const page = await signIn(people.admin);
+  // This server has no mail server, so it would offer nobody.
+  await page.route('**/admin/users/invitations*', (route) => route.fulfill({ json: { people: 3 } }));
+  await page.goto('/app/admin/people');
+  await button(page, 'Invite by e-mail').click();
+  await expect(sheet(page, 'Invite 3 people?')).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('a sheet over a sheet is the only dialog, and Escape closes one at a time', async ({ newCompany, signIn }) => {
   const { people } = await newCompany({ people: smallTeam });
   const page = await signIn(people.murat, { path: '/stand-ins' });

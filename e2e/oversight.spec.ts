@@ -90,6 +90,7 @@ test('holidays and the counted week are edited, and pending leave follows', asyn
   await expectDays(3.5);
   await button(page, /Founding day/).click();
   await button(page, 'Delete the holiday').click();
+  await expectAccessible(page);
   await button(page, /^Delete$/).click();
   await expectDays(4);
 

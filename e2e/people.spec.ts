@@ -151,6 +151,7 @@ test("a conflict keeps both administrators' work", async ({ newCompany, signIn }
   await button(page, 'Save').click();
   await expect(shown(page, 'Roles: Employee, Approver')).toBeVisible();
   await expect(page.getByLabel('Full name')).toHaveValue('Deniz Su Kaya');
+  await expectAccessible(page);
   expect((await read(admin, dev)).version).toBe(2);
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
@@ -213,6 +214,7 @@ test('offboarding hands everything over, and reactivation brings the person back
 
   await row(page, 'Reactivate').click();
   expect([(await read(admin, dev)).managerId, (await inboxOf(peer)).length]).toEqual([peer.id, 1]);
+  await expectAccessible(page);
   await confirm(page, 'Reactivate');
   await expect(row(page, 'Deactivate')).toBeVisible();
 });
@@ -242,6 +244,7 @@ test('units are created, renamed, moved and deleted', async ({ newCompany, signI
   await page.getByLabel('Unit name').fill('depot');
   await confirm(page, 'Save');
   await expect(shown(page, 'There is already a unit with this name')).toBeVisible();
+  await expectAccessible(page);
   await page.getByLabel('Unit name').fill('Kalite');
   await confirm(page, 'Save');
 

@@ -1,12 +1,13 @@
 import { signInEndpoints } from '@hr-approval/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import appIcon from '@/assets/icon.png';
 import { LanguagePills } from '@/components/shell/language-pills';
-import { Button, Column, IconTile, InlineNotice, ScrollArea, showToast, Text, TextField } from '@/components/ui';
-import { column, space } from '@/constants/theme';
+import { Button, Column, InlineNotice, ScrollArea, showToast, Text, TextField } from '@/components/ui';
+import { column, radii, space } from '@/constants/theme';
 import { useFormat, useProblemText } from '@/hooks/use-format';
 import { useResource } from '@/hooks/use-resource';
 import { useTask } from '@/hooks/use-write';
@@ -54,7 +55,7 @@ export function SignInScreen(): ReactElement {
     <ScrollArea contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + space.lg }]}>
       <Column gap="xxl" style={styles.form}>
         <Column>
-          <IconTile name="fact-check" size={56} />
+          <Image aria-hidden alt="" source={appIcon} style={styles.mark} />
           <Text variant="display" role="heading">
             {t('common.appName')}
           </Text>
@@ -97,5 +98,6 @@ export function SignInScreen(): ReactElement {
 const styles = StyleSheet.create({
   page: { ...column, maxWidth: 460, flexGrow: 1, gap: space.xxl, padding: space.xl },
   form: { flexGrow: 1, justifyContent: 'center' },
+  mark: { width: 56, height: 56, borderRadius: radii.md },
   languages: { alignItems: 'center' },
 });

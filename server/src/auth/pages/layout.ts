@@ -77,9 +77,11 @@ export function page(language: Language, title: string, content: Markup, { switc
       </head>
       <body>
         <header>
-          <svg viewBox="0 0 28 28" aria-hidden="true">
-            <rect width="28" height="28" rx="8" fill="currentColor" />
-            <path d="m8 14.5 4 4 8-9" fill="none" stroke="#fff" stroke-width="2.6" stroke-linecap="round" />
+          <svg viewBox="14 14 80 80" fill="none" stroke-linecap="round" aria-hidden="true">
+            <rect x="14" y="14" width="80" height="80" rx="18" fill="currentColor" />
+            <rect x="34" y="29" width="40" height="50" rx="6" fill="#fff" />
+            <path d="M42 39h24M42 46h14" stroke="#f3bda6" stroke-width="3" />
+            <path d="m43 62 8 8 15-16" stroke="#ca4f1a" stroke-width="5.5" stroke-linejoin="round" />
           </svg>
           <span>${productName}</span>
           ${switchable && html`<a href="?lang=${other}" lang="${other}">${wording[other].languageName}</a>`}
