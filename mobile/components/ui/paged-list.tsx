@@ -27,6 +27,9 @@ interface PagedListProps<Item> {
 
 drawListsWhileBusy();
 
+/** Batches are small, so the usual 50 ms between them would hold up a flick. */
+const batchPauseMs = 10;
+
 const idOf = (item: unknown): string => String((item as { id: unknown }).id);
 
 type CellProps<Item> = Pick<PagedListProps<Item>, 'renderItem' | 'ruled'> & { item: Item; index: number };
@@ -81,6 +84,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       }
       initialNumToRender={rowsPerScreen}
       maxToRenderPerBatch={Math.ceil(rowsPerScreen / 4)}
+      updateCellsBatchingPeriod={batchPauseMs}
       windowSize={5}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
