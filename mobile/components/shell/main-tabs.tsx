@@ -103,9 +103,11 @@ function OrangeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactEl
   );
 }
 
+const narrowestTab = 52;
+
 const styles = StyleSheet.create({
   bar: { ...column, flexDirection: 'row' },
-  tab: { flexGrow: 1, flexBasis: 'auto', minWidth: 52 },
+  tab: { flexGrow: 1, flexBasis: 'auto', minWidth: narrowestTab },
   tabContent: {
     minHeight: sizes.tabBar,
     alignItems: 'center',
@@ -114,8 +116,8 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   marker: { position: 'absolute', top: 0, width: 28, height: 3, borderRadius: radii.pill },
-  badge: { position: 'absolute', top: -2, left: 53, fontSize: 11, fontWeight: '700' },
-  // Wider than the icon, to leave room for "99+".
-  icon: { width: 84, marginHorizontal: -30, alignItems: 'center' },
+  badge: { position: 'absolute', top: -2, right: 0, fontSize: 11, fontWeight: '700' },
+  // The badge grows inwards from this box's edge, so that no tab clips it.
+  icon: { width: narrowestTab, alignItems: 'center' },
   narrowLabel: { fontSize: 11 },
 });
