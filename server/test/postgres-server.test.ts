@@ -41,6 +41,8 @@ describe.skipIf(!postgresUrl)('on a PostgreSQL server (needs TEST_DATABASE_URL)'
 
   it('holds writes behind a restructure, judges them by its result, and lets reads and other tenants by', async () => {
     const [{ people, transact }, other] = [await server.company({ people: { ada: {} } }), await server.company()];
+    // Known to the process, so that her writes are sent on without waiting to hear that the organisation is busy.
+    await people.ada.call(profileEndpoints.me);
     const [locked, finish] = [gate(), gate()];
     const deactivation = transact(async ({ db }) => {
       await db.updateTable('users').set({ active: false }).where('id', '=', people.ada.id).execute();

@@ -1,16 +1,16 @@
 import { once } from 'node:events';
 
-import { Refusal } from '@hr-approval/core';
 import { sql, type Kysely } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 
 import { Announcements, type AnnouncementListener } from './announcements';
 import { borrow, promptStatements, queryBuilder, type SendQuery } from './connection';
+import { Entrance, type Entered, type Entry } from './entrance';
 import { DatabaseUnavailable } from './errors';
-import type { Announcement, Caller, OrgScope, Scope } from './scope';
+import type { Announcement, OrgScope, Scope } from './scope';
 import type { Tables } from './tables';
-import { OrganisationBusy, transact, type Mode, type Transaction } from './transaction';
+import { transact, type Mode, type Transaction } from './transaction';
 
 export interface DatabaseOptions {
   logger: Logger;
@@ -39,9 +39,15 @@ export interface Replay {
   keep(sealedReply: Buffer): void;
 }
 
-type Entry = Partial<OrgEntry & TokenEntry> & { mode: Mode; userId?: string };
-type Entered = Pick<OrgScope, 'org' | 'today'> & { caller: Caller | null; sealedReply: string | null };
 type Work<S, T> = (scope: S) => T | Promise<T>;
+type ScopedWork<T> = (scope: OrgScope, replay: Replay) => T | Promise<T>;
+
+interface Outcome<T> {
+  result: T;
+  orgId: string;
+  announcements: Announcement[];
+  effects: (() => Promise<void>)[];
+}
 
 const pingTimeoutMs = 4000;
 
@@ -50,6 +56,7 @@ export class Database {
   /** Single statements outside any organisation, which see only the tables that have no tenant. */
   readonly unscoped: Kysely<Tables>;
   readonly announcements: Announcements;
+  private readonly entrance = new Entrance();
   private readonly runningEffects = new Set<Promise<void>>();
 
   constructor(
@@ -111,49 +118,54 @@ export class Database {
     await this.afterClose?.();
   }
 
-  private async enter<T>(
-    entry: Entry,
-    work: (scope: OrgScope, replay: Replay) => T | Promise<T>,
-    prepare?: Work<Kysely<Tables>, unknown>,
-  ): Promise<T> {
-    const outcome = await transact(this.pool, entry.mode, async (tx) => {
-      const db = queryBuilder(tx.send);
-      if (prepare) await prepare(db);
+  private async enter<T>(entry: Entry, work: ScopedWork<T>, prepare?: Work<Kysely<Tables>, unknown>): Promise<T> {
+    const outcome = await transact(this.pool, entry.mode, async (opened) => {
+      if (prepare) await prepare(queryBuilder(opened.send));
       const now = entry.now ?? this.options.clock?.() ?? new Date();
-      const { org, today, caller, sealedReply } = await enterScope(tx, entry, now);
-
-      const announcements: Announcement[] = [];
-      const effects: (() => Promise<void>)[] = [];
-      const scope: OrgScope = {
-        db,
-        org,
-        now,
-        today,
-        publicUrl: this.options.publicUrl,
-        sendsMail: this.options.sendsMail ?? false,
-        finishWith(statement, explain) {
-          const { sql: text, parameters } = statement.compile(db);
-          tx.sendAhead(text, parameters, explain);
-        },
-        announce: (announcement) => void announcements.push(announcement),
-        afterCommit: (effect) => void effects.push(effect),
-        ...(caller && { caller }),
-      };
-      const result = await work(scope, {
-        sealedReply: sealedReply ? Buffer.from(sealedReply, 'base64') : null,
-        keep: (reply) =>
-          tx.sendAhead('insert into idempotency_keys (org_id, id, sealed_reply) values ($1, $2, $3)', [
-            org.id,
-            `${caller?.id}${entry.replayId}`,
-            reply,
-          ]),
-      });
-      return { result, orgId: org.id, announcements, effects };
+      return this.entrance.enter(opened, entry, now, (tx, entered) =>
+        this.runInScope(tx, { ...entry, ...entered, now }, work),
+      );
     });
 
     this.announcements.publish(outcome.orgId, outcome.announcements);
     outcome.effects.forEach((effect) => this.startEffect(effect));
     return outcome.result;
+  }
+
+  private async runInScope<T>(
+    tx: Transaction,
+    entered: Entry & Entered & { now: Date },
+    work: ScopedWork<T>,
+  ): Promise<Outcome<T>> {
+    const { org, now, today, caller, replayId, sealedReply } = entered;
+    const db = queryBuilder(tx.send);
+    const announcements: Announcement[] = [];
+    const effects: Outcome<T>['effects'] = [];
+    const scope: OrgScope = {
+      db,
+      org,
+      now,
+      today,
+      publicUrl: this.options.publicUrl,
+      sendsMail: this.options.sendsMail ?? false,
+      finishWith(statement, explain) {
+        const { sql: text, parameters } = statement.compile(db);
+        tx.sendAhead(text, parameters, explain);
+      },
+      announce: (announcement) => void announcements.push(announcement),
+      afterCommit: (effect) => void effects.push(effect),
+      ...(caller && { caller }),
+    };
+    const result = await work(scope, {
+      sealedReply: sealedReply ? Buffer.from(sealedReply, 'base64') : null,
+      keep: (reply) =>
+        tx.sendAhead('insert into idempotency_keys (org_id, id, sealed_reply) values ($1, $2, $3)', [
+          org.id,
+          `${caller?.id}${replayId}`,
+          reply,
+        ]),
+    });
+    return { result, orgId: org.id, announcements, effects };
   }
 
   private startEffect(effect: () => Promise<void>): void {
@@ -163,16 +175,4 @@ export class Database {
       .finally(() => this.runningEffects.delete(running));
     this.runningEffects.add(running);
   }
-}
-
-async function enterScope({ send }: Transaction, entry: Entry, now: Date): Promise<Entered> {
-  const { rows } = await send<{ entered: Entered | 'busy' | null }>(
-    'select enter_scope($1, $2, $3, $4, $5, $6) as entered',
-    [entry.tokenHash, entry.orgId, entry.userId, entry.mode, now.toISOString(), entry.replayId],
-  );
-  const entered = rows[0]?.entered;
-  if (entered === 'busy') throw new OrganisationBusy();
-  if (entered) return entered;
-  if (entry.tokenHash || entry.userId) throw new Refusal('unauthenticated', 'This sign-in has ended. Sign in again.');
-  throw new Refusal('not_found', 'There is no such organisation.');
 }

@@ -13,8 +13,10 @@ export type DatabaseLocation = { url: string; poolSize?: number } | { dataDir: s
 
 export function databaseLocation(settings: Settings): DatabaseLocation {
   const { DATABASE_URL: url, DATA_DIR: dataDir, WORKERS } = settings;
-  // About 40 for each machine, so that two of them fit in PostgreSQL's default of 100 connections.
-  const poolSize = settings.DATABASE_POOL_SIZE ?? Math.max(2, Math.min(10, Math.floor(40 / WORKERS)));
+  // About 40 for each machine at most, so that two of them fit in PostgreSQL's default of 100 connections. Once every
+  // core has a worker, more than five each only take turns on those cores.
+  const usualSize = WORKERS === 1 ? 10 : Math.max(2, Math.min(5, Math.floor(40 / WORKERS)));
+  const poolSize = settings.DATABASE_POOL_SIZE ?? usualSize;
   return url ? { url, poolSize } : { dataDir };
 }
 

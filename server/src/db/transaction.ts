@@ -21,12 +21,16 @@ const longestPauseMs = 250;
 /** A restructure holds the organisation. Waiting for it inside the database would use up the pool's connections. */
 export class OrganisationBusy extends Error {}
 
-/** Runs `work` in one transaction, again from the start if it loses a deadlock or finds its organisation busy. */
+/** The work began on rights or settings that have changed. */
+export class OutdatedStart extends Error {}
+
+/** Runs `work` in one transaction, again from the start if it loses a deadlock, is outdated or finds its organisation busy. */
 export async function transact<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction) => Promise<T>): Promise<T> {
   for (let deadlocks = 0, pauseMs = 5; ; pauseMs = Math.min(2 * pauseMs, longestPauseMs)) {
     try {
       return await transactOnce(pool, mode, work);
     } catch (error) {
+      if (error instanceof OutdatedStart) continue;
       if (error instanceof OrganisationBusy) await sleep(pauseMs);
       else if (sqlState(error) !== deadlock || ++deadlocks === maxAttempts) throw error;
     }

@@ -71,14 +71,16 @@ export const signIn = `
       where t.id_hash = token_hash and t.model = 'AccessToken' and t.expires_at > now();
       if person is null then return null; end if;
     end if;
+
+    if mode = 'write' then
+      if not pg_try_advisory_xact_lock_shared(hashtextextended(org::text, 0)) then return '"busy"'; end if;
+    elsif mode <> 'read' then
+      perform pg_advisory_xact_lock(hashtextextended(org::text, 0));
+    end if;
+    -- Only now, so that a statement sent behind a "busy" finds no rows to wait for.
     perform set_config('app.org_id', org::text, true);
 
     if mode <> 'read' then
-      if mode = 'write' then
-        if not pg_try_advisory_xact_lock_shared(hashtextextended(org::text, 0)) then return '"busy"'; end if;
-      else
-        perform pg_advisory_xact_lock(hashtextextended(org::text, 0));
-      end if;
       if replay_id is not null then
         replay_id := person::text || replay_id;
         perform pg_advisory_xact_lock(hashtextextended(replay_id, 0));
