@@ -5,9 +5,10 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 
 import { Announcements, type AnnouncementListener } from './announcements';
-import { borrow, promptStatements, queryBuilder, type SendQuery } from './connection';
+import { sendAlone } from './connection';
 import { Entrance, type Entered, type Entry } from './entrance';
 import { DatabaseUnavailable } from './errors';
+import { queryBuilder } from './query-builder';
 import type { Announcement, OrgScope, Scope } from './scope';
 import type { Tables } from './tables';
 import { transact, type Mode, type Transaction } from './transaction';
@@ -64,10 +65,7 @@ export class Database {
     private readonly options: DatabaseOptions,
     private readonly afterClose?: () => Promise<void>,
   ) {
-    const send: SendQuery = async (text, values) => {
-      const connection = await borrow(pool);
-      return connection.send<never>(text, values).finally(connection.release);
-    };
+    const send = sendAlone(pool);
     this.unscoped = queryBuilder(send);
     this.announcements = new Announcements(send, options.logger);
   }
@@ -103,7 +101,7 @@ export class Database {
     const silence = once(AbortSignal.timeout(pingTimeoutMs), 'abort').then(() => {
       throw new DatabaseUnavailable(new Error('it does not answer'));
     });
-    await Promise.race([sql.raw(promptStatements.ping).execute(this.unscoped), silence]);
+    await Promise.race([sql`select 1`.execute(this.unscoped), silence]);
   }
 
   /** Returns the function that stops listening. */

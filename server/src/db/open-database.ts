@@ -2,11 +2,13 @@ import pg from 'pg';
 
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
-import { columnTypes } from './connection';
+import { BatchingClient } from './batching-client';
+import { columnTypes } from './column-types';
 import { Database, type DatabaseOptions } from './database';
 import { keepTidy } from './embedded-upkeep';
 import { DatabaseUnavailable, sqlState } from './errors';
 import { migrate } from './migrate';
+import { connectTimeoutMs, RemoteClient } from './remote-client';
 
 /** A PostgreSQL server, the embedded database in a folder, or the embedded database in memory. */
 export type DatabaseLocation = { url: string; poolSize?: number } | { dataDir: string } | 'memory';
@@ -22,18 +24,8 @@ export function databaseLocation(settings: Settings): DatabaseLocation {
 
 // Compiling costs more than any of these short queries saves.
 const sessionSettings = `set jit = off; set timezone = 'UTC'; set datestyle = 'ISO'`;
-// A machine that vanishes in a transaction must not keep its organisation's lock for hours.
-const keepAliveSettings = 'set tcp_keepalives_idle = 20; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 4';
 const permissionDenied = '42501';
-const connectTimeoutMs = 3000;
 const queueTimeoutMs = 30_000;
-
-/** The pool has one time-out for both connecting and queueing, but an unreachable server should fail sooner. */
-class ImpatientClient extends pg.Client {
-  constructor(config?: pg.ClientConfig) {
-    super({ ...config, connectionTimeoutMillis: connectTimeoutMs });
-  }
-}
 
 /** Connects and migrates. Both kinds of database are driven through `pg`, so values and errors look the same. */
 export async function openDatabase(location: DatabaseLocation, options: DatabaseOptions): Promise<Database> {
@@ -44,11 +36,8 @@ export async function openDatabase(location: DatabaseLocation, options: Database
       keepAliveInitialDelayMillis: 10_000,
       application_name: 'hr-approval',
     };
-    const poolConfig = { ...config, Client: ImpatientClient, max: location.poolSize, pipeline: true };
-    const database = new Database(
-      await migratedPool({ ...poolConfig, idleTimeoutMillis: 300_000 }, options, keepAliveSettings),
-      options,
-    );
+    const poolConfig = { ...config, Client: RemoteClient, max: location.poolSize, idleTimeoutMillis: 300_000 };
+    const database = new Database(await migratedPool(poolConfig, options), options);
     try {
       await database.announcements.shareThrough({ ...config, connectionTimeoutMillis: connectTimeoutMs });
     } catch (error) {
@@ -61,7 +50,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   const { startInMemory, startOnDisk } = await import('./embedded');
   const embedded = await (location === 'memory' ? startInMemory() : startOnDisk(location.dataDir));
   try {
-    const pool = await migratedPool({ ...embedded.poolConfig, pipeline: true }, options);
+    const pool = await migratedPool({ ...embedded.poolConfig, Client: BatchingClient }, options);
     const stopTidying = keepTidy(pool, options.logger);
     return new Database(pool, options, () => {
       stopTidying();
@@ -76,15 +65,16 @@ export async function openDatabase(location: DatabaseLocation, options: Database
 async function migratedPool(
   config: pg.PoolConfig,
   { onlyMigrations }: DatabaseOptions,
-  moreSettings = '',
 ): Promise<pg.Pool> {
   let role: string | null = null;
   const pool = new pg.Pool({
     ...config,
     types: columnTypes,
     connectionTimeoutMillis: queueTimeoutMs,
-    onConnect: (client) =>
-      client.query(`${sessionSettings}; ${moreSettings}; ${role ? `set role ${pg.escapeIdentifier(role)}` : ''}`),
+    async onConnect(client) {
+      await client.query(`${sessionSettings}; ${role ? `set role ${pg.escapeIdentifier(role)}` : ''}`);
+      if (client instanceof RemoteClient) await client.watchForSilence();
+    },
   });
   // The pool drops an idle connection that breaks, and the next query reports the outage.
   pool.on('error', () => undefined);

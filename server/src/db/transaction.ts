@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Endpoint } from '@hr-approval/core';
 import type pg from 'pg';
 
-import { borrow, promptStatements, type SendQuery } from './connection';
+import { borrow, type Connection, type SendQuery, transactionStatements } from './connection';
 import { sqlState } from './errors';
 
 export type Mode = NonNullable<Endpoint['mode']>;
@@ -50,26 +50,38 @@ async function transactOnce<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction
     sent.catch(() => undefined);
     unawaited.push(sent);
   };
-  const end = (statement: string): Promise<pg.QueryResult> => {
-    open = false;
-    const ended = connection.send<object>(statement);
-    ended.then(connection.release, connection.release);
-    return ended;
-  };
 
   let result: T;
   try {
-    sendAhead(mode === 'read' ? promptStatements.beginRead : promptStatements.beginWrite);
+    sendAhead(mode === 'read' ? transactionStatements.beginRead : transactionStatements.beginWrite);
     result = await work({ send, sendAhead });
   } catch (error) {
-    void end(promptStatements.rollback);
+    void rollBack(connection);
     throw error;
+  } finally {
+    open = false;
   }
 
-  const committed = end(mode === 'read' ? promptStatements.endRead : 'commit');
+  const nothingCanFail = mode === 'read' && !connection.isBusy();
+  const committed = connection.send(transactionStatements.commit);
+  if (nothingCanFail) {
+    // Whoever is waiting for the connection sends their first statements in the same round trip.
+    committed.catch(() => undefined);
+    connection.release();
+    return result;
+  }
+  committed.then(connection.release, () => rollBack(connection));
   await Promise.all(unawaited);
-  if (mode !== 'read' && (await committed).command !== 'COMMIT') {
+  if ((await committed).command !== 'COMMIT') {
     throw new Error('The transaction was rolled back, because an earlier statement failed.');
   }
   return result;
+}
+
+/** The first is skipped if it shares a round trip with a statement that fails. */
+async function rollBack({ send, release }: Connection): Promise<void> {
+  await send('rollback')
+    .catch(() => send('rollback'))
+    .catch(() => undefined);
+  release();
 }

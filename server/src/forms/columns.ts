@@ -1,4 +1,4 @@
-import { approverIdsOf, type FormContent, type FormState } from '@hr-approval/core';
+import { approverIdsOf, type FormContent, type FormState, type LeaveData } from '@hr-approval/core';
 import { type RawBuilder, sql } from 'kysely';
 
 import { instantText } from '../db/json';
@@ -56,30 +56,33 @@ export function withContent<Row extends FormContent>(row: Row): Row & { content:
   return Object.assign(row, { content: { kind: row.kind, data: row.data } as FormContent });
 }
 
+// V8 keeps an object with this many fields fast only if it is copied from one that has them all.
+const blankState = Object.fromEntries(['content', ...storedFields].map((field) => [field, null]));
+
 export function stateOf(row: StateRow): FormState {
-  const state: Record<string, unknown> = { content: { kind: row.kind, data: row.data } };
+  const state: Record<string, unknown> = { ...blankState, content: { kind: row.kind, data: row.data } };
   for (const field of storedFields) state[field] = row[field];
   return state as unknown as FormState;
 }
 
-/** Columns that repeat parts of the state, for indexes and constraints. */
-function derivedColumns(form: FormState): Record<(typeof derived)[number], unknown> {
-  const holdsDates = form.status === 'pending' || (form.status === 'approved' && form.correction !== 'cancel');
-  const leave = holdsDates && form.content.kind === 'leave' ? form.content.data : null;
-  return {
-    ...form.content,
-    current_step_order: form.waiting?.step.order,
-    approver_ids: approverIdsOf(form),
-    start_date: leave?.startDate,
-    end_date: leave?.endDate,
-  };
+function heldDates({ status, correction, content }: FormState): Partial<LeaveData> {
+  const holds = status === 'pending' || (status === 'approved' && correction !== 'cancel');
+  return holds && content.kind === 'leave' ? content.data : {};
 }
-const derived = ['kind', 'data', 'current_step_order', 'approver_ids', 'start_date', 'end_date'] as const;
 
-export const writtenColumns = [...Object.values(columnOf), ...derived];
+export type Column = [name: string, valueOf: (form: FormState) => unknown];
 
-export function rowOf(form: FormState): Record<string, unknown> {
-  const row: Record<string, unknown> = derivedColumns(form);
-  for (const field of storedFields) row[columnOf[field]] = form[field];
-  return row;
+/** The fields, and the columns that repeat parts of them for indexes and constraints. */
+export const writtenColumns: Column[] = [
+  ...storedFields.map((field): Column => [columnOf[field], (form) => form[field]]),
+  ['kind', ({ content }) => content.kind],
+  ['data', ({ content }) => content.data],
+  ['current_step_order', ({ waiting }) => waiting?.step.order ?? null],
+  ['approver_ids', approverIdsOf],
+  ['start_date', (form) => heldDates(form).startDate ?? null],
+  ['end_date', (form) => heldDates(form).endDate ?? null],
+];
+
+export function rowOf(form: FormState, columns: Column[]): Record<string, unknown> {
+  return Object.fromEntries(columns.map(([name, valueOf]) => [name, valueOf(form)]));
 }

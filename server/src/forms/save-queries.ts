@@ -5,38 +5,63 @@ import { jsonb } from '../db/json';
 import type { OrgScope, Scope } from '../db/scope';
 import { noticeWrites, readByActor } from '../notifications/queries';
 import { readableBy } from './access-queries';
-import { rowOf, writtenColumns } from './columns';
+import { type Column, rowOf, writtenColumns } from './columns';
 
 /** What a person does in answer to a notification. */
 const answers = ['approve', 'reject', 'return', 'resubmit'];
 
-const teamOfRequester = sql`(select manager_id from users where id = c.requester_id and active)`;
+const teamOf = (requesterId: string): string => `(select manager_id from users where id = ${requesterId} and active)`;
+const namesOf = (columns: Column[]): string => columns.map(([name]) => name).join(', ');
+const allColumns = sql.raw(namesOf(writtenColumns));
 
 // The subquery hides the array's length. Knowing it, PostgreSQL would plan the statement anew on every call.
 function idsOf(changes: FormChange[]): RawBuilder<unknown> {
   return sql`(select ${changes.map(({ form }) => form.id)}::uuid[])::uuid[]`;
 }
 
-function formRows(rows: Record<string, unknown>[]): RawBuilder<unknown> {
-  return sql`jsonb_populate_recordset(null::forms, ${jsonb(rows)}) c`;
-}
-
 function insertForms(changes: FormChange[]): RawBuilder<unknown> {
-  const columns = sql.raw(writtenColumns.join(', '));
-  return sql`insert into forms (team_id, ${columns})
-    select ${teamOfRequester}, ${columns} from ${formRows(changes.map(({ form }) => rowOf(form)))}`;
+  const rows = changes.map(({ form }) => rowOf(form, writtenColumns));
+  return sql`insert into forms (team_id, ${allColumns})
+    select ${sql.raw(teamOf('c.requester_id'))}, ${allColumns} from jsonb_populate_recordset(null::forms, ${jsonb(rows)}) c`;
 }
 
 /** Sends only the columns that some change touched. */
 function updateForms(changes: FormChange[]): RawBuilder<unknown> {
-  const pairs = changes.map(({ before, form }) => ({ old: rowOf(before), row: rowOf(form) }));
-  const touched = writtenColumns.filter((column) => pairs.some(({ old, row }) => old[column] !== row[column]));
-  const rows = pairs.map(({ row }) =>
-    Object.fromEntries(['id', 'requester_id', ...touched].map((column) => [column, row[column]])),
+  const touched = writtenColumns.filter(([, valueOf]) =>
+    changes.some(({ before, form }) => valueOf(before) !== valueOf(form)),
   );
-  return sql`update forms f set ${sql.raw(touched.map((column) => `${column} = c.${column}`).join(', '))}
-      ${touched.includes('start_date') ? sql`, team_id = ${teamOfRequester}` : sql``}
-    from ${formRows(rows)} where f.id = c.id and f.id = any(${idsOf(changes)})`;
+  const rowsById = Object.fromEntries(changes.map(({ form }) => [form.id, rowOf(form, touched)]));
+  const columns = sql.raw(namesOf(touched));
+  const team = touched.some(([name]) => name === 'start_date') ? `team_id = ${teamOf('f.requester_id')},` : '';
+  return sql`update forms f set ${sql.raw(team)}
+      (${columns}) = (select ${columns} from jsonb_populate_record(null::forms, ${jsonb(rowsById)} -> f.id::text))
+    where f.id = any(${idsOf(changes)})`;
+}
+
+/** One statement cannot both delete a row and insert it again, so those who still decide keep theirs. */
+function* waitWrites(orgId: RawBuilder<unknown>, moved: FormChange[]): Generator<RawBuilder<unknown>> {
+  const waits = moved.flatMap(({ form }) =>
+    approverIdsOf(form).map((userId) => ({
+      form_id: form.id,
+      user_id: userId,
+      kind: form.content.kind,
+      due_on: form.dueOn,
+    })),
+  );
+  const waitRows = sql`jsonb_populate_recordset(null::form_waits, ${jsonb(waits)})`;
+  const someStay = moved.some(({ before, form }) => {
+    const earlier = new Set(approverIdsOf(before));
+    return approverIdsOf(form).some((id) => earlier.has(id));
+  });
+  if (moved.some(({ before }) => before.waiting)) {
+    yield sql`delete from form_waits where form_id = any(${idsOf(moved)})
+      ${someStay ? sql`and (form_id, user_id) not in (select form_id, user_id from ${waitRows})` : sql``}`;
+  }
+  if (waits.length > 0) {
+    yield sql`insert into form_waits (org_id, form_id, user_id, kind, due_on)
+      select ${orgId}, form_id, user_id, kind, due_on from ${waitRows}
+      ${sql.raw(someStay ? 'on conflict (org_id, form_id, user_id) do update set due_on = excluded.due_on' : '')}`;
+  }
 }
 
 function* writes(scope: OrgScope, changes: FormChange[]): Generator<RawBuilder<unknown>> {
@@ -48,24 +73,7 @@ function* writes(scope: OrgScope, changes: FormChange[]): Generator<RawBuilder<u
   if (updated.length > 0) yield updateForms(updated);
 
   const moved = changes.filter(({ before, form }) => before.waiting !== form.waiting);
-  const waits = moved.flatMap(({ form }) =>
-    approverIdsOf(form).map((userId) => ({
-      form_id: form.id,
-      user_id: userId,
-      kind: form.content.kind,
-      due_on: form.dueOn,
-    })),
-  );
-  const waitRows = sql`jsonb_populate_recordset(null::form_waits, ${jsonb(waits)})`;
-  if (moved.some(({ before }) => before.waiting)) {
-    yield sql`delete from form_waits where form_id = any(${idsOf(moved)})
-      and (form_id, user_id) not in (select form_id, user_id from ${waitRows})`;
-  }
-  if (waits.length > 0) {
-    yield sql`insert into form_waits (org_id, form_id, user_id, kind, due_on)
-      select ${orgId}, form_id, user_id, kind, due_on from ${waitRows}
-      on conflict (org_id, form_id, user_id) do update set due_on = excluded.due_on`;
-  }
+  yield* waitWrites(orgId, moved);
 
   const events = changes.flatMap((change) => change.events);
   if (events.length > 0) {

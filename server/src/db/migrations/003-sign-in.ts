@@ -65,6 +65,8 @@ export const signIn = `
     today date;
     caller json;
     reply bytea;
+    -- An assignment costs much less than \`perform\`.
+    ignored text;
   begin
     if token_hash is not null then
       select t.org_id, t.user_id into org, person from oidc_records t
@@ -78,12 +80,12 @@ export const signIn = `
       perform pg_advisory_xact_lock(hashtextextended(org::text, 0));
     end if;
     -- Only now, so that a statement sent behind a "busy" finds no rows to wait for.
-    perform set_config('app.org_id', org::text, true);
+    ignored := set_config('app.org_id', org::text, true);
 
     if mode <> 'read' then
       if replay_id is not null then
         replay_id := person::text || replay_id;
-        perform pg_advisory_xact_lock(hashtextextended(replay_id, 0));
+        ignored := pg_advisory_xact_lock(hashtextextended(replay_id, 0));
         select k.sealed_reply into reply from idempotency_keys k where k.org_id = org and k.id = replay_id;
       end if;
       if token_hash is not null then
