@@ -62,10 +62,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   }
 }
 
-async function migratedPool(
-  config: pg.PoolConfig,
-  { onlyMigrations }: DatabaseOptions,
-): Promise<pg.Pool> {
+async function migratedPool(config: pg.PoolConfig, { onlyMigrations }: DatabaseOptions): Promise<pg.Pool> {
   let role: string | null = null;
   const pool = new pg.Pool({
     ...config,

@@ -89,6 +89,9 @@ const recordColumns = sql`,
       and start_date <= f.end_date and end_date >= f.start_date
     order by end_date limit 100) o) as "teamAbsences"`;
 
+const personColumns = sql`id, display_name, active, roles, manager_id`;
+const hasDuties = sql`active and roles && '{hr,admin}'`;
+
 /** Everything is read in one statement, since round trips cost more than the reads do. */
 function factColumns(scope: OrgScope, options: LoadOptions): RawBuilder<unknown> {
   const start = dateOf(options, 'startDate');
@@ -100,12 +103,12 @@ function factColumns(scope: OrgScope, options: LoadOptions): RawBuilder<unknown>
         (select (select json_build_object('id', id, 'displayName', display_name, 'active', active) from users where id = d.delegate_id)
           from delegations d
           where d.user_id = p.id and d.end_date >= ${scope.today} and d.start_date <= ${scope.today}) as delegate
-      from (select distinct unnest(
+      from (
+        (select ${personColumns} from users where ${hasDuties} order by sort_key)
+        union all
+        select ${personColumns} from users where not (${hasDuties}) and id = any(
           array[r.manager_id, (select manager_id from users where id = r.manager_id)] || f.approver_ids || ${options.people ?? []}::uuid[]
-          || array(select (step->>'userId')::uuid from jsonb_array_elements(f.steps || t.steps) step)
-          || array(select id from users where active and roles && '{hr,admin}')) as wanted) ids,
-        lateral (select id, display_name, active, roles, manager_id, sort_key from users where id = wanted offset 0) p
-      order by sort_key) p) as people,
+          || array(select (step->>'userId')::uuid from jsonb_array_elements(f.steps || t.steps) step))) p) p) as people,
     (select json_agg(json_build_object('date', date, 'halfDay', half_day)) from holidays
       where date between least(${start}, ${scope.today}::date) and greatest(${end}, ${scope.today}::date + ${sql.lit(lookAheadDays)})) as holidays,
     (select json_agg(b) from (

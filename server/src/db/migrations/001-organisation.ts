@@ -70,7 +70,7 @@ export const organisation = `
   create index users_reports on users (org_id, manager_id, sort_key, id);
   create index users_leading on users (org_id, manager_id) include (id) where team_size > 0;
   create index users_of_unit on users (org_id, unit_id, sort_key, id) include (active);
-  create index users_with_duties on users (org_id) where active and roles && '{hr,admin}';
+  create index users_with_duties on users (org_id, sort_key) where active and roles && '{hr,admin}';
   ${tenantTable('users')}
 
   create function recount_members() returns trigger language plpgsql as $$
