@@ -102,6 +102,47 @@ describe('a transaction', () => {
     await expect(company.transact(work)).rejects.toThrow('rolled back');
   });
 
+  it('fails whole when the statement sent with the commit does, and leaves the connection usable', async () => {
+    const company = await server.company();
+    const work = async (scope) => {
+      await addHoliday(scope, 'Undone');
+      scope.finishWith(sql`select 1 / ${0}`, () => {
+        throw new Error('Explained');
+      });
+    };
+    for (let attempt = 0; attempt < 3; attempt++) {
+      await expect(company.transact(work)).rejects.toThrow('Explained');
+      expect(await holidayNames(company)).toEqual([]);
+    }
+  });
+
+  it('answers the statements before a failure in the same round trip, and prepares those after it later', async () => {
+    const company = await server.company();
+    const divide = (divisors) =>
+      company.transact(({ db }) =>
+        Promise.allSettled(divisors.map((by, nth) => rows(sql`select 6 / ${by} as ${sql.ref(`nth${nth}`)}`, db))).then(
+          (outcomes) => Promise.reject(outcomes.map(({ value, reason }) => value?.[0] ?? reason.message)),
+        ),
+      );
+    await expect(divide([1, 0, 3])).rejects.toEqual([{ nth0: 6 }, 'division by zero', 'division by zero']);
+    await expect(divide([1, 2, 3])).rejects.toEqual([{ nth0: 6 }, { nth1: 3 }, { nth2: 2 }]);
+  });
+
+  it('gives reads and writes that queue for one connection each their own organisation and outcome', async () => {
+    const companies = [await server.company(), await server.company()];
+    for (const company of companies) await company.transact((scope) => addHoliday(scope, company.id));
+    const turns = Array.from({ length: 60 }, (_, turn) => ({ company: companies[turn % 2], fails: turn % 3 === 1 }));
+    const seen = await Promise.all(
+      turns.map(({ company, fails }) =>
+        fails
+          ? company.transact((scope) => addHoliday(scope, company.id)).catch(violatedConstraint)
+          : company.transact(({ db }) => rows(sql`select name from holidays`, db), 'read'),
+      ),
+    );
+    expect(seen).toEqual(turns.map(({ company, fails }) => (fails ? 'holidays_once' : [{ name: company.id }])));
+    expect(await rows(sql`select from holidays`)).toEqual([]);
+  });
+
   it('refuses a write in read mode, and any query after its end', async () => {
     const company = await server.company();
     await expect(company.transact((scope) => addHoliday(scope, 'Read'), 'read')).rejects.toThrow('read-only');

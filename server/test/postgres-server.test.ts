@@ -97,6 +97,26 @@ describe.skipIf(!postgresUrl)('on a PostgreSQL server (needs TEST_DATABASE_URL)'
     expect([await status(), await status()]).toEqual([503, 200]);
   });
 
+  it('gives up on a host that vanishes in mid-transaction, but waits for a slow statement', async () => {
+    const { id, transact } = await server.company();
+    const relay = await startRelay(server.databaseUrl);
+    const behindRelay = await open(relay.url);
+    onTestFinished(() =>
+      relay
+        .cutSilenced()
+        .then(() => behindRelay.close())
+        .then(relay.close),
+    );
+
+    const slow = transact(({ db }) => sql`select 'done' as state from pg_sleep(12)`.execute(db), 'read');
+    const cutOff = behindRelay.inOrganisation({ orgId: id, mode: 'write' }, ({ db }) => {
+      relay.silence();
+      return sql`select 1`.execute(db);
+    });
+    await expect(cutOff).rejects.toThrow('does not answer');
+    expect((await slow).rows).toEqual([{ state: 'done' }]);
+  });
+
   it('answers 503 while the database is away, then recovers and tells other processes to catch up', async () => {
     const { id, people, transact } = await server.company();
     const otherProcess = await open(server.databaseUrl);

@@ -13,7 +13,7 @@ export type AnnouncementListener = (announcement: OrgAnnouncement | null) => voi
 
 const channel = 'announcements';
 // Each NOTIFY wakes every process, so a busy one sends few and full ones.
-const gatherMs = 50;
+const gatherMs = 100;
 const retryMs = 500;
 // NOTIFY carries under 8,000 bytes, and an id takes 39 of them.
 const idsPerPayload = 180;

@@ -15,19 +15,23 @@ function queuesOf({ caller }: Scope): { userId: string; takes: RawBuilder<unknow
   ];
 }
 
-/** What is waiting, and the figures that change while it does. Tuples, since this is the most frequent read of all. */
+/** What is waiting, and the figures that change while it does. */
 export interface InboxIndex {
   /** The stamp differs after any write to the form's row. */
-  forms: [id: string, stamp: string][] | null;
-  balances: [userId: string, year: number, annualEntitled: number, annualUsed: number][] | null;
-  absences: [teamId: string, userId: string, startDate: CalendarDate, endDate: CalendarDate][] | null;
+  forms: [id: string, stamp: string][];
+  balances: [userId: string, year: string, annualEntitled: string, annualUsed: string][];
+  absences: [teamId: string, userId: string, startDate: CalendarDate, endDate: CalendarDate][];
 }
 
-export async function inboxIndex(
-  scope: Scope,
-  query: FormListQuery,
-  after?: [CalendarDate, string],
-): Promise<InboxIndex> {
+export function parseIndex(text: string): InboxIndex {
+  const [forms, balances, absences] = text
+    .split(';')
+    .map((part) => (part ? part.split(',').map((row) => row.split(' ')) : []));
+  return { forms, balances, absences } as InboxIndex;
+}
+
+/** The index as plain text, which is quick to write and to compare, since this is the most frequent read of all. */
+export async function inboxIndex(scope: Scope, query: FormListQuery, after?: [CalendarDate, string]): Promise<string> {
   const queues = queuesOf(scope).map(
     ({ userId, takes }) => sql`(
       select f.id, f.xmin::text || '.' || f.version::text as stamp, w.due_on, f.requester_id, f.team_id, f.start_date, f.end_date
@@ -40,21 +44,20 @@ export async function inboxIndex(
     queues.length === 1
       ? sql.join(queues)
       : sql`${sql.join(queues, sql` union `)} order by due_on, id limit ${query.limit + 1}`;
-  const { rows } = await sql<InboxIndex>`
+  const { rows } = await sql<{ index: string }>`
     with page as (${page})
-    select
-      (select json_agg(array[id::text, stamp] order by due_on, id) from page) as forms,
-      (select json_agg(json_build_array(user_id, year, entitled, used))
+    select concat(
+      (select string_agg(id::text || ' ' || stamp, ',' order by due_on, id) from page), ';',
+      (select string_agg(concat_ws(' ', user_id, year, entitled, used), ',')
         from (select requester_id, min(start_date) as first, max(end_date) as last from page group by 1) p,
           lateral (select * from leave_balances where user_id = p.requester_id
-            and year between date_part('year', first)::int and date_part('year', last)::int offset 0) b) as balances,
-      (select json_agg(json_build_array(p.team_id, requester_id, start_date, end_date))
+            and year between date_part('year', first)::int and date_part('year', last)::int offset 0) b), ';',
+      (select string_agg(concat_ws(' ', p.team_id, requester_id, start_date, end_date), ',')
         from (select team_id, min(start_date) as first, max(end_date) as last from page group by 1) p,
           lateral (select requester_id, start_date, end_date from forms
-            where team_id = p.team_id and status = 'approved' and end_date >= first and start_date <= last offset 0) a) as absences`.execute(
-    scope.db,
-  );
-  return rows[0]!;
+            where team_id = p.team_id and status = 'approved' and end_date >= first and start_date <= last offset 0) a)
+    ) as index`.execute(scope.db);
+  return rows[0]!.index;
 }
 
 export type WaitingRow = OutlineRow & { dueOn: CalendarDate; charges: Charges; teamId: string | null };

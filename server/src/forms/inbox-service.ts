@@ -16,7 +16,7 @@ import { decodeCursor, toPage } from '../db/paging';
 import type { Scope } from '../db/scope';
 import { Encoded } from '../http/encoded';
 import { withContent } from './columns';
-import { type InboxIndex, inboxIndex, type WaitingRow, waitingRows } from './inbox-queries';
+import { type InboxIndex, inboxIndex, parseIndex, type WaitingRow, waitingRows } from './inbox-queries';
 
 interface Remembered {
   stamp: string;
@@ -28,11 +28,11 @@ interface Remembered {
 
 /**
  * An inbox is read far more often than its forms change. Which forms a person sees, and every figure beside them,
- * is asked of the database each time; only the content of rows that have not been written since is remembered.
+ * is asked of the database each time; only what follows from an unchanged answer is remembered.
  */
 const remembered = new LRUCache<string, Remembered>({ max: 12_000 });
 
-async function recall(scope: Scope, stamps: NonNullable<InboxIndex['forms']>): Promise<Remembered[]> {
+async function recall(scope: Scope, stamps: InboxIndex['forms']): Promise<Remembered[]> {
   const found = new Map<string, Remembered>();
   const missing = new Map<string, string>();
   for (const [id, stamp] of stamps) {
@@ -49,11 +49,11 @@ async function recall(scope: Scope, stamps: NonNullable<InboxIndex['forms']>): P
 }
 
 function groupBy<Row extends [string, ...unknown[]], Item>(
-  rows: Row[] | null,
+  rows: Row[],
   toItem: (row: Row) => Item,
 ): Map<string | null, Item[]> {
   const groups = new Map<string | null, Item[]>();
-  for (const row of rows ?? []) {
+  for (const row of rows) {
     const group = groups.get(row[0]);
     if (group) group.push(toItem(row));
     else groups.set(row[0], [toItem(row)]);
@@ -65,17 +65,15 @@ function sameOutlook(a: LeaveOutlook, b: LeaveOutlook): boolean {
   return a.balanceAfter === b.balanceAfter && a.teamAway === b.teamAway && a.overdraws === b.overdraws;
 }
 
-const cursorSchema = z.tuple([calendarDateSchema, idSchema]);
+type InboxPage = Encoded<Page<FormRow>>;
 
-export async function listInbox(scope: Scope, query: FormListQuery): Promise<Encoded<Page<FormRow>>> {
-  const index = await inboxIndex(scope, query, decodeCursor(query.cursor, cursorSchema));
-  const balances = groupBy(index.balances, ([, year, annualEntitled, annualUsed]) => ({
-    year,
-    annualEntitled,
-    annualUsed,
+async function pageOf(scope: Scope, reader: string, index: InboxIndex, limit: number): Promise<InboxPage> {
+  const balances = groupBy(index.balances, ([, year, entitled, used]) => ({
+    year: Number(year),
+    annualEntitled: Number(entitled),
+    annualUsed: Number(used),
   }));
   const absences = groupBy(index.absences, ([, userId, startDate, endDate]) => ({ userId, startDate, endDate }));
-  const reader = JSON.stringify([scope.caller, scope.today]);
 
   const encode = (entry: Remembered): Encoded<FormRow> => {
     const { form, days, sent } = entry;
@@ -89,7 +87,25 @@ export async function listInbox(scope: Scope, query: FormListQuery): Promise<Enc
     entry.sent = { reader, outlook, row: Encoded.of(rowOf(form, scope.caller, scope.today, outlook)) };
     return entry.sent.row;
   };
-  return Encoded.page(
-    toPage(await recall(scope, index.forms ?? []), query.limit, ({ form }) => [form.dueOn, form.id], encode),
-  );
+  return Encoded.page(toPage(await recall(scope, index.forms), limit, ({ form }) => [form.dueOn, form.id], encode));
+}
+
+const cursorSchema = z.tuple([calendarDateSchema, idSchema]);
+
+/** A page follows from its reader, its limit and its index alone. */
+const lastPages = new LRUCache<string, { index: string; page: InboxPage }>({
+  maxSize: 12_000_000,
+  sizeCalculation: ({ index, page }, key) => key.length + index.length + page.json.length,
+  max: 2000,
+});
+
+export async function listInbox(scope: Scope, query: FormListQuery): Promise<InboxPage> {
+  const index = await inboxIndex(scope, query, decodeCursor(query.cursor, cursorSchema));
+  const reader = JSON.stringify([scope.caller, scope.today]);
+  const key = `${reader} ${query.limit}`;
+  const last = lastPages.get(key);
+  if (last?.index === index) return last.page;
+  const page = await pageOf(scope, reader, parseIndex(index), query.limit);
+  lastPages.set(key, { index, page });
+  return page;
 }
