@@ -1,2 +1,1 @@
-/** On a phone, lists draw their next rows on a timer already. */
-export function drawListsWhileBusy(): void {}
+export { VirtualizedList as WindowedList } from 'react-native';
