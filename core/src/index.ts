@@ -7,6 +7,7 @@ export * from './contract/delegations';
 export * from './contract/endpoint';
 export * from './contract/entitlements';
 export * from './contract/form-data';
+export * from './contract/form-views';
 export * from './contract/forms';
 export * from './contract/notifications';
 export * from './contract/oversight';

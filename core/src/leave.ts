@@ -10,7 +10,7 @@ import {
 } from './calendar';
 import type { LeaveType } from './contract/common';
 import { formLimits, type LeaveDraft, type LeaveRequest } from './contract/form-data';
-import type { BalanceEffect } from './contract/forms';
+import type { BalanceEffect } from './contract/form-views';
 import { fieldRefusal, invalidField, problemOf, Refusal } from './contract/problems';
 import type { YearBalance } from './contract/profile';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idParams } from './common';
 import { defineEndpoints } from './endpoint';
-import { attachmentSchema } from './forms';
+import { attachmentSchema } from './form-views';
 
 export const attachmentMaxBytes = 10 * 1024 * 1024;
 

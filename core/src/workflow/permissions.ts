@@ -1,5 +1,5 @@
 import type { FormKind, PersonRef } from '../contract/common';
-import type { FormAction } from '../contract/forms';
+import type { FormAction } from '../contract/form-views';
 import { fieldRefusal, Refusal } from '../contract/problems';
 import { isParty, type Parties } from '../routing';
 import { type Actor, approverIdsOf, type FormState } from './state';

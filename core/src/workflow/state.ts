@@ -1,7 +1,7 @@
 import type { Charges } from '../calendar';
 import type { CalendarDate, PersonRef, Role } from '../contract/common';
 import type { FormContent } from '../contract/form-data';
-import type { FormStatus } from '../contract/forms';
+import type { FormStatus } from '../contract/form-views';
 import type { PlannedStep, StepRule } from '../contract/steps';
 import type { CorrectionKind } from '../contract/timeline';
 import type { LeaveFacts } from '../leave';

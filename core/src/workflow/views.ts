@@ -1,7 +1,7 @@
 import { daysBetween, totalDays } from '../calendar';
 import type { CalendarDate, PersonRef } from '../contract/common';
 import type { FormContent } from '../contract/form-data';
-import type { BalanceEffect, FormFlag, FormHeader, FormPreview, FormRow, FormView } from '../contract/forms';
+import type { BalanceEffect, FormFlag, FormHeader, FormPreview, FormRow, FormView } from '../contract/form-views';
 import { problemOf } from '../contract/problems';
 import type { PlannedStep } from '../contract/steps';
 import { balanceEffects, wouldOverdraw } from '../leave';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { formKinds, idParams, idSchema, instantSchema, roles, versionSchema } from '../common';
 import { defineEndpoints } from '../endpoint';
-import { formStatuses } from '../forms';
+import { formStatuses } from '../form-views';
 import { personSchema } from './records';
 
 const offboardingPlanSchema = z.object({
