@@ -45,6 +45,14 @@ it('has one winner when it is used several times at once', async () => {
   expect((await Promise.all([1, 2, 3].map(() => accept(url)))).sort()).toEqual([200, 410, 410]);
 });
 
+it('explains itself on a page, wherever it was cut short', async () => {
+  const { url, id } = await invitedAda();
+  for (const end of [url.indexOf(id) + 8, url.lastIndexOf('/'), url.lastIndexOf('/') + 1, url.length - 1]) {
+    const page = await server.fetch(url.slice(0, end), { headers: { 'accept-language': 'en' } });
+    expect([page.status, await page.text()]).toEqual([410, expect.stringContaining('is incomplete')]);
+  }
+});
+
 it('expires after seven days', async () => {
   const { url, state } = await invitedAda();
   const sentAt = server.now().getTime();

@@ -13,6 +13,10 @@ const formSchema = z.object({ password: z.string().min(passwordLength.min).max(p
 
 /** Opening a link changes nothing, since mail scanners open links too. */
 export function invitationRoutes(app: FastifyInstance, { database }: Services): void {
+  // A chat or a mail program can cut a long link short.
+  app.get(`${invitationPath}/*`, (request, reply) =>
+    sendPage(reply, 410, noticePage(languageOf(request, request.headers['accept-language']), 'deadLink')),
+  );
   app.route<{ Params: InvitationLink }>({
     method: ['GET', 'POST'],
     url: `${invitationPath}/:orgId/:secret`,

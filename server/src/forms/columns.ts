@@ -72,9 +72,8 @@ function heldDates({ status, correction, content }: FormState): Partial<LeaveDat
 
 export type Column = [name: string, valueOf: (form: FormState) => unknown];
 
-/** The fields, and the columns that repeat parts of them for indexes and constraints. */
-export const writtenColumns: Column[] = [
-  ...storedFields.map((field): Column => [columnOf[field], (form) => form[field]]),
+/** Columns that repeat parts of the state, for indexes and constraints. */
+const derivedColumns: Column[] = [
   ['kind', ({ content }) => content.kind],
   ['data', ({ content }) => content.data],
   ['current_step_order', ({ waiting }) => waiting?.step.order ?? null],
@@ -82,6 +81,9 @@ export const writtenColumns: Column[] = [
   ['start_date', (form) => heldDates(form).startDate ?? null],
   ['end_date', (form) => heldDates(form).endDate ?? null],
 ];
+const storedColumns = storedFields.map((field): Column => [columnOf[field], (form) => form[field]]);
+
+export const writtenColumns = [...storedColumns, ...derivedColumns];
 
 export function rowOf(form: FormState, columns: Column[]): Record<string, unknown> {
   return Object.fromEntries(columns.map(([name, valueOf]) => [name, valueOf(form)]));

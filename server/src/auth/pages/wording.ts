@@ -42,7 +42,7 @@ const en = {
     failed: { title: 'Something went wrong', body: 'Go back and try again in a moment.' },
     deadLink: {
       title: 'This link no longer works',
-      body: 'It has been used or has expired. If you have chosen a password, sign in with it. Otherwise ask your HR administrator for a new link.',
+      body: 'It has been used, has expired or is incomplete. If you have chosen a password, sign in with it. Otherwise ask your HR administrator for a new link.',
     },
   },
 };
@@ -84,7 +84,7 @@ const tr: typeof en = {
     failed: { title: 'Bir sorun oluştu', body: 'Geri dönüp biraz sonra tekrar deneyin.' },
     deadLink: {
       title: 'Bu bağlantı artık geçerli değil',
-      body: 'Bağlantı daha önce kullanılmış veya süresi dolmuş. Şifrenizi belirlediyseniz giriş yapabilirsiniz. Belirlemediyseniz İK biriminizden yeni bir bağlantı isteyin.',
+      body: 'Bağlantı daha önce kullanılmış, süresi dolmuş veya eksik kopyalanmış. Şifrenizi belirlediyseniz giriş yapabilirsiniz. Belirlemediyseniz İK biriminizden yeni bir bağlantı isteyin.',
     },
   },
 };
