@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-import type { Answer } from './batch';
+import type { Answer, Statement } from './batch';
 import type { BatchingClient } from './batching-client';
 import { DatabaseUnavailable, sqlState } from './errors';
 
@@ -26,6 +26,10 @@ function statementName(text: string, parameterCount: number): string | undefined
   return name;
 }
 
+function statementOf(text: string, values: readonly unknown[] = []): Statement {
+  return { text, values, name: statementName(text, values.length) };
+}
+
 export type SendQuery = <Row>(text: string, values?: readonly unknown[]) => Promise<Answer<Row>>;
 
 /** A connection borrowed from the pool. Statements sent without waiting for each other share one round trip. */
@@ -34,6 +38,8 @@ export interface Connection {
   /** Whether a statement is still to be answered. */
   isBusy(): boolean;
   release(): void;
+  /** Gives it back at once. The commit shares the next borrower's round trip, so it is only for one that cannot fail. */
+  releaseAndCommit(): void;
 }
 
 export async function borrow(pool: pg.Pool): Promise<Connection> {
@@ -43,17 +49,22 @@ export async function borrow(pool: pg.Pool): Promise<Connection> {
   let broken = false;
   const markBroken = (): void => void (broken = true);
   client.on('error', markBroken);
+  const release = (): void => {
+    client.off('error', markBroken);
+    client.release(broken);
+  };
 
   return {
-    send: (text, values = []) =>
-      client.send<never>({ text, values, name: statementName(text, values.length) }).catch((error: unknown) => {
+    send: (text, values) =>
+      client.send<never>(statementOf(text, values)).catch((error: unknown) => {
         if (/^(08|57P)/.test(sqlState(error) ?? '')) markBroken();
         throw broken ? new DatabaseUnavailable(error) : error;
       }),
     isBusy: () => client.busy,
-    release() {
-      client.off('error', markBroken);
-      client.release(broken);
+    release,
+    releaseAndCommit() {
+      client.sendEventually(statementOf(transactionStatements.commit));
+      release();
     },
   };
 }

@@ -62,14 +62,11 @@ async function transactOnce<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction
     open = false;
   }
 
-  const nothingCanFail = mode === 'read' && !connection.isBusy();
-  const committed = connection.send(transactionStatements.commit);
-  if (nothingCanFail) {
-    // Whoever is waiting for the connection sends their first statements in the same round trip.
-    committed.catch(() => undefined);
-    connection.release();
+  if (mode === 'read' && !connection.isBusy()) {
+    connection.releaseAndCommit();
     return result;
   }
+  const committed = connection.send(transactionStatements.commit);
   committed.then(connection.release, () => rollBack(connection));
   await Promise.all(unawaited);
   if ((await committed).command !== 'COMMIT') {
