@@ -106,9 +106,10 @@ function factColumns(scope: OrgScope, options: LoadOptions): RawBuilder<unknown>
       from (
         (select ${personColumns} from users where ${hasDuties} order by sort_key)
         union all
-        select ${personColumns} from users where not (${hasDuties}) and id = any(
+        select p.* from (select distinct unnest(
           array[r.manager_id, (select manager_id from users where id = r.manager_id)] || f.approver_ids || ${options.people ?? []}::uuid[]
-          || array(select (step->>'userId')::uuid from jsonb_array_elements(f.steps || t.steps) step))) p) p) as people,
+          || array(select (step->>'userId')::uuid from jsonb_array_elements(f.steps || t.steps) step)) as wanted) ids,
+          lateral (select ${personColumns} from users where id = wanted and not (${hasDuties}) offset 0) p) p) p) as people,
     (select json_agg(json_build_object('date', date, 'halfDay', half_day)) from holidays
       where date between least(${start}, ${scope.today}::date) and greatest(${end}, ${scope.today}::date + ${sql.lit(lookAheadDays)})) as holidays,
     (select json_agg(b) from (
