@@ -1,20 +1,11 @@
 import type pg from 'pg';
 
-import type { Answer, Statement } from './batch';
-import type { BatchingClient } from './batching-client';
 import { DatabaseUnavailable, sqlState } from './errors';
+import type { PipelinedClient } from './pipelined-client';
 
 // Every connection keeps a plan for each name. Statements with many parameters are bulk writes, which rarely repeat.
 const preparedLimits = { statements: 600, parameters: 80 };
 const statementNames = new Map<string, string>();
-
-export const transactionStatements = {
-  // A read sees one snapshot, so a form and its timeline always agree.
-  beginRead: 'begin isolation level repeatable read read only',
-  beginWrite: 'begin isolation level read committed',
-  commit: 'commit',
-};
-for (const [name, text] of Object.entries(transactionStatements)) statementNames.set(text, name);
 
 function statementName(text: string, parameterCount: number): string | undefined {
   let name = statementNames.get(text);
@@ -26,11 +17,7 @@ function statementName(text: string, parameterCount: number): string | undefined
   return name;
 }
 
-function statementOf(text: string, values: readonly unknown[] = []): Statement {
-  return { text, values, name: statementName(text, values.length) };
-}
-
-export type SendQuery = <Row>(text: string, values?: readonly unknown[]) => Promise<Answer<Row>>;
+export type SendQuery = <Row>(text: string, values?: readonly unknown[]) => Promise<pg.QueryResult<Row & object>>;
 
 /** A connection borrowed from the pool. Statements sent without waiting for each other share one round trip. */
 export interface Connection {
@@ -45,7 +32,7 @@ export interface Connection {
 export async function borrow(pool: pg.Pool): Promise<Connection> {
   const client = (await pool.connect().catch((error: unknown) => {
     throw new DatabaseUnavailable(error);
-  })) as pg.PoolClient & BatchingClient;
+  })) as pg.PoolClient & PipelinedClient;
   let broken = false;
   const markBroken = (): void => void (broken = true);
   client.on('error', markBroken);
@@ -55,15 +42,15 @@ export async function borrow(pool: pg.Pool): Promise<Connection> {
   };
 
   return {
-    send: (text, values) =>
-      client.send<never>(statementOf(text, values)).catch((error: unknown) => {
+    send: (text, values = []) =>
+      client.send({ text, values: [...values], name: statementName(text, values.length) }).catch((error: unknown) => {
         if (/^(08|57P)/.test(sqlState(error) ?? '')) markBroken();
         throw broken ? new DatabaseUnavailable(error) : error;
       }),
     isBusy: () => client.busy,
     release,
     releaseAndCommit() {
-      client.sendEventually(statementOf(transactionStatements.commit));
+      client.sendEventually('commit');
       release();
     },
   };

@@ -2,12 +2,12 @@ import pg from 'pg';
 
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
-import { BatchingClient } from './batching-client';
 import { columnTypes } from './column-types';
 import { Database, type DatabaseOptions } from './database';
 import { keepTidy } from './embedded-upkeep';
 import { DatabaseUnavailable, sqlState } from './errors';
 import { migrate } from './migrate';
+import { PipelinedClient } from './pipelined-client';
 import { connectTimeoutMs, RemoteClient } from './remote-client';
 
 /** A PostgreSQL server, the embedded database in a folder, or the embedded database in memory. */
@@ -50,7 +50,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   const { startInMemory, startOnDisk } = await import('./embedded');
   const embedded = await (location === 'memory' ? startInMemory() : startOnDisk(location.dataDir));
   try {
-    const pool = await migratedPool({ ...embedded.poolConfig, Client: BatchingClient }, options);
+    const pool = await migratedPool({ ...embedded.poolConfig, Client: PipelinedClient }, options);
     const stopTidying = keepTidy(pool, options.logger);
     return new Database(pool, options, () => {
       stopTidying();

@@ -2,8 +2,8 @@ import type { Socket } from 'node:net';
 
 import pg from 'pg';
 
-import { BatchingClient } from './batching-client';
 import { sqlState } from './errors';
+import { PipelinedClient } from './pipelined-client';
 
 export const connectTimeoutMs = 3000;
 const silenceMs = 10_000;
@@ -11,7 +11,7 @@ const silenceMs = 10_000;
 const keepAliveSettings = 'set tcp_keepalives_idle = 20; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 4';
 
 /** A connection to a PostgreSQL server, whose host may be unreachable or vanish. */
-export class RemoteClient extends BatchingClient {
+export class RemoteClient extends PipelinedClient {
   private readonly config: pg.ClientConfig;
 
   /** The pool has one time-out for both connecting and queueing, but an unreachable server should fail sooner. */

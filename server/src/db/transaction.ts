@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Endpoint } from '@hr-approval/core';
 import type pg from 'pg';
 
-import { borrow, type Connection, type SendQuery, transactionStatements } from './connection';
+import { borrow, type SendQuery } from './connection';
 import { sqlState } from './errors';
 
 export type Mode = NonNullable<Endpoint['mode']>;
@@ -14,6 +14,9 @@ export interface Transaction {
   sendAhead(text: string, values?: readonly unknown[], explain?: (error: unknown) => never): void;
 }
 
+// A read sees one snapshot, so a form and its timeline always agree.
+const beginRead = 'begin isolation level repeatable read read only';
+const beginWrite = 'begin isolation level read committed';
 const deadlock = '40P01';
 const maxAttempts = 5;
 const longestPauseMs = 250;
@@ -50,13 +53,18 @@ async function transactOnce<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction
     sent.catch(() => undefined);
     unawaited.push(sent);
   };
+  const end = (statement: 'commit' | 'rollback'): Promise<pg.QueryResult> => {
+    const ended = connection.send(statement);
+    ended.then(connection.release, connection.release);
+    return ended;
+  };
 
   let result: T;
   try {
-    sendAhead(mode === 'read' ? transactionStatements.beginRead : transactionStatements.beginWrite);
+    sendAhead(mode === 'read' ? beginRead : beginWrite);
     result = await work({ send, sendAhead });
   } catch (error) {
-    void rollBack(connection);
+    void end('rollback');
     throw error;
   } finally {
     open = false;
@@ -66,19 +74,10 @@ async function transactOnce<T>(pool: pg.Pool, mode: Mode, work: (tx: Transaction
     connection.releaseAndCommit();
     return result;
   }
-  const committed = connection.send(transactionStatements.commit);
-  committed.then(connection.release, () => rollBack(connection));
+  const committed = end('commit');
   await Promise.all(unawaited);
   if ((await committed).command !== 'COMMIT') {
     throw new Error('The transaction was rolled back, because an earlier statement failed.');
   }
   return result;
-}
-
-/** The first is skipped if it shares a round trip with a statement that fails. */
-async function rollBack({ send, release }: Connection): Promise<void> {
-  await send('rollback')
-    .catch(() => send('rollback'))
-    .catch(() => undefined);
-  release();
 }
