@@ -13,13 +13,15 @@ test.each(['2027-01-02', '2027-05-19', '2027-12-27', '2031-07-01'])(
     await seedDemo(server.services);
 
     const [orgId] = await server.database.organisationIds();
-    const [people, forms] = await server.database.inOrganisation({ orgId, mode: 'read' }, ({ db }) =>
+    const [joined, forms, audit] = await server.database.inOrganisation({ orgId, mode: 'read' }, ({ db }) =>
       Promise.all([
-        db.selectFrom('users').select('id').execute(),
+        db.selectFrom('credentials').select('user_id').where('password_hash', 'is not', null).execute(),
         db.selectFrom('forms').select(['status', 'created_at']).execute(),
+        db.selectFrom('audit_log').select('at').orderBy('id').execute(),
       ]),
     );
-    expect(people).toHaveLength(60);
+    expect(joined).toHaveLength(60);
+    expect(audit).toEqual(audit.toSorted((a, b) => a.at.localeCompare(b.at)));
     expect(new Set(forms.map(({ status }) => status))).toEqual(new Set(formStatuses));
     expect(forms.filter(({ created_at }) => created_at >= day)).toEqual([]);
   },

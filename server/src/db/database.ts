@@ -70,6 +70,10 @@ export class Database {
     this.announcements = new Announcements(send, options.logger);
   }
 
+  now(): Date {
+    return this.options.clock?.() ?? new Date();
+  }
+
   asPerson<T>(entry: OrgEntry & { userId: string }, work: Work<Scope, T>): Promise<T> {
     return this.enter(entry, (scope) => work(scope as Scope));
   }
@@ -83,8 +87,12 @@ export class Database {
   }
 
   /** `insert` adds the organisation's row, in the same transaction as `work`. */
-  inNewOrganisation<T>(orgId: string, insert: Work<Kysely<Tables>, unknown>, work: Work<OrgScope, T>): Promise<T> {
-    return this.enter({ orgId, mode: 'restructure' }, work, insert);
+  inNewOrganisation<T>(
+    entry: Omit<OrgEntry, 'mode'>,
+    insert: Work<Kysely<Tables>, unknown>,
+    work: Work<OrgScope, T>,
+  ): Promise<T> {
+    return this.enter({ ...entry, mode: 'restructure' }, work, insert);
   }
 
   /** One transaction with no tenant set and no lock, for backup and restore, which set `app.org_id` themselves. */
@@ -119,7 +127,7 @@ export class Database {
   private async enter<T>(entry: Entry, work: ScopedWork<T>, prepare?: Work<Kysely<Tables>, unknown>): Promise<T> {
     const outcome = await transact(this.pool, entry.mode, async (opened) => {
       if (prepare) await prepare(queryBuilder(opened.send));
-      const now = entry.now ?? this.options.clock?.() ?? new Date();
+      const now = entry.now ?? this.now();
       return this.entrance.enter(opened, entry, now, (tx, entered) =>
         this.runInScope(tx, { ...entry, ...entered, now }, work),
       );

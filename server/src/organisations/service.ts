@@ -55,7 +55,11 @@ export function findOrganisation(database: Database, code: string): Promise<Orga
 }
 
 /** Makes an organisation with a form type of each kind and its first administrator. */
-export async function createOrganisation(database: Database, input: NewOrganisation): Promise<CreatedOrganisation> {
+export async function createOrganisation(
+  database: Database,
+  input: NewOrganisation,
+  now?: Date,
+): Promise<CreatedOrganisation> {
   const parsed = newOrganisationSchema.safeParse(input);
   if (!parsed.success) {
     throw invalidFields(parsed.error.issues.map(({ path, message }) => ({ field: path.join('.'), message })));
@@ -65,7 +69,7 @@ export async function createOrganisation(database: Database, input: NewOrganisat
 
   try {
     return await database.inNewOrganisation(
-      organisation.id,
+      { orgId: organisation.id, now },
       (db) => insertOrganisation(db, organisation),
       async (scope) => {
         const [leave, disciplinary, adminId] = await Promise.all([
