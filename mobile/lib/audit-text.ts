@@ -27,12 +27,15 @@ function targetText(t: TFunction, format: Formats, { action, targetName, after }
 }
 
 export function auditSentence(t: TFunction, format: Formats, entry: AuditRecord): string {
-  const { action, actorName, after } = entry;
-  const wordings: Record<string, string> = t('audit.actions', { returnObjects: true });
+  const { action, actorId, actorName, targetId, after } = entry;
   const names = { actor: actorName ?? t('audit.system'), target: targetText(t, format, entry) };
+  const replace = { ...after, ...names };
+  if (actorId === targetId && action in t('audit.ownActions', { returnObjects: true }))
+    return t(`audit.ownActions.${action as keyof typeof audit.ownActions}`, { replace });
+  if (action in t('audit.actions', { returnObjects: true }))
+    return t(`audit.actions.${action as keyof typeof audit.actions}`, { replace });
   // An app may be older than its server.
-  if (!(action in wordings)) return [names.actor, action, names.target].filter(Boolean).join(' · ');
-  return t(`audit.actions.${action as keyof typeof audit.actions}`, { replace: { ...after, ...names } });
+  return [names.actor, action, names.target].filter(Boolean).join(' · ');
 }
 
 function valueText(t: TFunction, format: Formats, field: string, value: unknown): string {

@@ -1,4 +1,6 @@
+import { auditSentence } from '@/lib/audit-text';
 import { formatsByLanguage } from '@/lib/format';
+import { i18n } from '@/lib/i18n';
 import * as en from '@/locales/en';
 import * as tr from '@/locales/tr';
 
@@ -27,4 +29,13 @@ test.each([
   expect(format.days(2.5)).toBe(days);
   expect(format.dateRange('2099-08-12', '2099-08-16')).toBe(withinMonth);
   expect(format.dateRange('2098-12-30', '2099-01-02')).toBe(acrossYears);
+});
+
+test.each([
+  ['en', 'deniz', 'Deniz named a stand-in'],
+  ['en', 'murat', 'Deniz named a stand-in for Murat'],
+  ['tr', 'deniz', 'Deniz yerine vekil atadı'],
+])('an audit entry in %s about %s names each person once', (language, targetId, sentence) => {
+  const entry = { action: 'cover.given', actorId: 'deniz', actorName: 'Deniz', targetId, targetName: 'Murat' };
+  expect(auditSentence(i18n.getFixedT(language), formatsByLanguage[language], entry)).toBe(sentence);
 });

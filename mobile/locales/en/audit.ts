@@ -40,6 +40,13 @@ export const audit = {
     'cover.given': '{{actor}} named a stand-in for {{target}}',
     'cover.ended': '{{actor}} ended the stand-in for {{target}}',
   } satisfies Record<AuditAction, string>,
+  /** In their place, when the actor is the target. */
+  ownActions: {
+    'user.updated': '{{actor}} changed their own details',
+    'entitlement.set': '{{actor}} set their own {{year}} entitlement',
+    'cover.given': '{{actor}} named a stand-in',
+    'cover.ended': '{{actor}} ended their stand-in',
+  } satisfies Partial<Record<AuditAction, string>>,
   /** A label for each field of `before` and `after`. Fields without one, such as ids, are not shown. */
   fields: {
     code: 'Organisation code',

@@ -40,6 +40,12 @@ export const audit: Wording<typeof en.audit> = {
     'cover.given': '{{actor}}, {{target}} için vekil atadı',
     'cover.ended': '{{actor}}, {{target}} için verilen vekâleti sonlandırdı',
   },
+  ownActions: {
+    'user.updated': '{{actor}} kendi bilgilerini değiştirdi',
+    'entitlement.set': '{{actor}} kendi {{year}} izin hakkını belirledi',
+    'cover.given': '{{actor}} yerine vekil atadı',
+    'cover.ended': '{{actor}} verdiği vekâleti sonlandırdı',
+  },
   fields: {
     code: 'Kurum kodu',
     name: 'Ad',
