@@ -1,1 +1,2 @@
-export { VirtualizedList as WindowedList } from 'react-native';
+/** On a phone, lists draw their next rows on a timer already. */
+export function drawListsWhileBusy(): void {}

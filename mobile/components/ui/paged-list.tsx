@@ -1,10 +1,10 @@
 import { memo, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { column, space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import type { PagedItems } from '@/hooks/use-paged-list';
-import { WindowedList } from '@/lib/list-drawing';
+import { drawListsWhileBusy } from '@/lib/list-drawing';
 
 import { FailureNotice } from './notice';
 import { usePullToRefresh } from './screen';
@@ -21,16 +21,16 @@ interface PagedListProps<Item> {
   keyOf?(item: Item): string;
   /** For rows that draw their own rule, in place of cards with a gap. */
   ruled?: boolean;
-  /** How many rows fill a phone's screen. They are drawn that many at a time. */
+  /** How many rows fill a phone's screen. The first frame draws these, and each later one a quarter as many. */
   rowsPerScreen?: number;
 }
+
+drawListsWhileBusy();
 
 /** Batches are small, so the usual 50 ms between them would hold up a flick. */
 const batchPauseMs = 10;
 
 const idOf = (item: unknown): string => String((item as { id: unknown }).id);
-const itemAt = <Item,>(items: Item[], index: number): Item => items[index]!;
-const countOf = (items: unknown[]): number => items.length;
 
 type CellProps<Item> = Pick<PagedListProps<Item>, 'renderItem' | 'ruled'> & { item: Item; index: number };
 
@@ -55,10 +55,8 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const pagingIndex = list.hasMore && online && !list.error ? list.items.length - 1 : null;
 
   return (
-    <WindowedList<Item>
+    <FlatList
       data={list.items}
-      getItem={itemAt}
-      getItemCount={countOf}
       keyExtractor={keyOf ?? idOf}
       renderItem={({ item, index }) => (
         <>
@@ -85,7 +83,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         ) : null
       }
       initialNumToRender={rowsPerScreen}
-      maxToRenderPerBatch={rowsPerScreen}
+      maxToRenderPerBatch={Math.ceil(rowsPerScreen / 4)}
       updateCellsBatchingPeriod={batchPauseMs}
       windowSize={5}
       refreshControl={refreshControl}
