@@ -236,6 +236,15 @@ test('the chart of reporting lines opens a level at a time', async ({ newCompany
   await expect(page.getByLabel('Full name')).toHaveValue('Hale Gür');
 });
 
+test('a chart with one person on top opens with their reports', async ({ newCompany, signIn }) => {
+  const company = await newCompany({ people: { ...people, hr: { ...people.hr, manager: 'ceo' } } });
+  const page = await signIn(company.people.admin, { path: '/admin/chart' });
+  await expect(row(page, 'Cem Koç Board 7 people')).toBeVisible();
+  await row(page, 'Leyla Işık Plant 3 people').click();
+  await expect(row(page, 'Okan Er')).toBeVisible();
+  await expect(page.getByRole('navigation')).toContainText(/Cem Koç.*Leyla Işık/);
+});
+
 test('units are created, renamed, moved and deleted', async ({ newCompany, signIn }) => {
   const company = await newCompany({ people });
   const page = await signIn(company.people.admin, { path: '/admin/units' });

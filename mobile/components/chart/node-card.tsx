@@ -14,6 +14,8 @@ interface NodeCardProps {
   headCount?: number;
   waitingForms: number;
   tags?: ReactElement[];
+  /** Set in, under the node above it. */
+  nested: boolean;
   /** Opens the level under it. Without one, the whole card edits. */
   onOpen?(): void;
   onEdit?(): void;
@@ -21,7 +23,7 @@ interface NodeCardProps {
 
 /** A person or a unit on a chart. */
 export function NodeCard(props: NodeCardProps): ReactElement {
-  const { leading, title, detail, headCount, waitingForms, tags = [], onOpen, onEdit } = props;
+  const { leading, title, detail, headCount, waitingForms, tags = [], nested, onOpen, onEdit } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const onPress = onOpen ?? onEdit;
@@ -49,7 +51,7 @@ export function NodeCard(props: NodeCardProps): ReactElement {
     </View>
   );
   return (
-    <Card contentStyle={styles.card}>
+    <Card style={nested && styles.nested} contentStyle={styles.card}>
       {onPress ? (
         <Touchable style={styles.main} onPress={() => onPress()}>
           {content}
@@ -68,6 +70,7 @@ export function NodeCard(props: NodeCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, gap: 0 },
+  nested: { marginLeft: space.xl },
   main: { flex: 1 },
   content: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, paddingRight: space.sm },
   text: { flex: 1, gap: 2 },

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, EmptyState, PagedList, Tag, Text } from '@/components/ui';
+import { useChartLevel } from '@/hooks/use-chart-level';
 import type { DrillDown } from '@/hooks/use-drill-down';
 import { useFormat } from '@/hooks/use-format';
-import { usePagedList } from '@/hooks/use-paged-list';
 
 import { NodeCard } from './node-card';
 import { Trail } from './trail';
@@ -22,8 +22,7 @@ interface ReportingLevelProps {
 export function ReportingLevel({ endpoint, top, drill, onEdit }: ReportingLevelProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const list = usePagedList(endpoint, { query: { managerId: drill.id } });
-  const level = list.firstPage;
+  const { level, list, isNested } = useChartLevel(endpoint, drill.id, (managerId) => ({ query: { managerId } }));
 
   const renderMember = (member: TeamMember): ReactElement => {
     const { id, displayName: name, teamSize, active, awayUntil } = member;
@@ -39,6 +38,7 @@ export function ReportingLevel({ endpoint, top, drill, onEdit }: ReportingLevelP
           ...(active ? [] : [<Tag key="inactive" tone="danger" icon="block" label={t('people.inactive')} />]),
           ...(away ? [<Tag key="away" tone="warning" icon="event-busy" label={away} />] : []),
         ]}
+        nested={isNested(member)}
         onOpen={teamSize > 0 ? () => drill.open(id) : undefined}
         onEdit={onEdit && (() => onEdit(id))}
       />

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { NodeCard } from '@/components/chart/node-card';
 import { Trail } from '@/components/chart/trail';
 import { Card, EmptyState, IconButton, IconTile, InnerScreen, PagedList, RuledRow } from '@/components/ui';
+import { useChartLevel } from '@/hooks/use-chart-level';
 import { useDrillDown } from '@/hooks/use-drill-down';
 import { useFormat } from '@/hooks/use-format';
-import { usePagedList } from '@/hooks/use-paged-list';
 
 import { DeleteUnitSheet } from './delete-unit-sheet';
 import { EditUnitSheet, NewUnitSheet } from './unit-sheets';
@@ -20,8 +20,9 @@ export function UnitsScreen(): ReactElement {
   const format = useFormat();
   const drill = useDrillDown('parentId');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const list = usePagedList(unitEndpoints.level, { query: { parentId: drill.id } });
-  const level = list.firstPage;
+  const { level, list, isNested } = useChartLevel(unitEndpoints.level, drill.id, (parentId) => ({
+    query: { parentId },
+  }));
   const open = level?.trail.at(-1) ?? null;
   const close = (): void => setSheet(null);
   const add = { label: t(drill.id ? 'units.addUnder' : 'units.add'), onPress: () => setSheet({ kind: 'new' }) };
@@ -78,6 +79,7 @@ export function UnitsScreen(): ReactElement {
             detail={unit.subUnits > 0 ? t('units.subUnits', { count: unit.subUnits }) : null}
             headCount={unit.headCount}
             waitingForms={unit.waitingForms}
+            nested={isNested(unit)}
             onOpen={() => drill.open(unit.id)}
             onEdit={() => setSheet({ kind: 'edit', unit })}
           />
