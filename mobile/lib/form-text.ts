@@ -21,7 +21,9 @@ export function formGist(t: TFunction, format: Formats, form: FormContent & Pick
     );
   }
   const { startDate, endDate, workingDays } = form.data;
-  return startDate && endDate ? joinFacts(format.dateRange(startDate, endDate), format.days(workingDays)) : '';
+  if (!startDate || !endDate) return '';
+  // At the end of a line, a figure without its unit would read as part of the date.
+  return joinFacts(format.dateRange(startDate, endDate), format.days(workingDays).replace(' ', '\u00a0'));
 }
 
 /** "Sent 3 Aug · 2 days pending". */
