@@ -3,12 +3,13 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import * as en from '@/locales/en';
-import * as tr from '@/locales/tr';
+import type * as allWording from '@/locales/en';
+import * as en from '@/locales/en/first-screens';
+import * as tr from '@/locales/tr/first-screens';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof allWording };
   }
 }
 

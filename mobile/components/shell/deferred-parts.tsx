@@ -38,8 +38,11 @@ function defer<Exports>(importPart: () => Promise<Exports>): DeferredPart<Export
 }
 
 export const laterScreens = defer(() => import('./later-screens'));
-/** Apart from the rest, since its drag and drop weighs more than all of them. */
-export const chainEditor = defer(() => import('@/components/chains/chain-editor-screen'));
+/** Apart from the rest, which bring its wording, since its drag and drop weighs more than all of them. */
+export const chainEditor = defer(async () => {
+  const [editor] = await Promise.all([import('@/components/chains/chain-editor-screen'), import('./later-screens')]);
+  return editor;
+});
 
 const afterFirstPaintMs = 300;
 

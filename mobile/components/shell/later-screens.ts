@@ -3,6 +3,7 @@
 
 // This one is in the first load, but would otherwise be run only at the first tap on a form.
 import '@/components/detail/form-detail-screen';
+import '@/lib/later-wording';
 
 export { AdminHome } from '@/components/admin/admin-home';
 export { AllFormsScreen } from '@/components/admin/all-forms-screen';

@@ -1,0 +1,15 @@
+export { admin } from './admin';
+export { attachments } from './attachments';
+export { common } from './common';
+export { decision } from './decision';
+export { detail } from './detail';
+export { editor } from './editor';
+export { inbox } from './inbox';
+export { myForms } from './my-forms';
+export { notices } from './notices';
+export { problems } from './problems';
+export { profile } from './profile';
+export { signIn } from './sign-in';
+export { standIns } from './stand-ins';
+export { timeline } from './timeline';
+export { words } from './words';
