@@ -1,6 +1,7 @@
 import { auditSentence } from '@/lib/audit-text';
 import { formatsByLanguage } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
+import '@/lib/later-wording';
 import * as en from '@/locales/en';
 import * as tr from '@/locales/tr';
 
