@@ -1,4 +1,4 @@
-import { formEndpoints } from '@hr-approval/core';
+import { entitlementEndpoints, formEndpoints } from '@hr-approval/core';
 
 import {
   button,
@@ -36,6 +36,19 @@ for (const timeZone of ['America/Toronto', 'Europe/Istanbul', 'Pacific/Auckland'
     await expect(page.getByLabel('End date')).toHaveValue(friday);
   });
 }
+
+test('an open request can be sent as soon as everyone is given annual leave', async ({ newCompany, signIn }) => {
+  const { admin, starter } = (await newCompany({ people: { starter: { manager: 'admin' } } })).people;
+  const page = await signIn(starter);
+  await startLeave(page, springDay(0));
+  await expect(shown(page, `No annual leave has been set for ${nextYear}.`)).toBeVisible();
+  await expect(button(page, 'Submit')).toBeDisabled();
+
+  const body = { annualEntitled: 14, reason: 'Policy' };
+  await admin.call(entitlementEndpoints.fill, { params: { year: nextYear }, body });
+  await button(page, 'Submit').click();
+  await expect(page).toHaveURL(detailUrl);
+});
 
 test('a date can be typed key by key', async ({ newCompany, signIn }) => {
   const { people } = await newCompany({ people: smallTeam });

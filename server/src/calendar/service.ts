@@ -44,6 +44,11 @@ function factsOf({ date, name, halfDay }: HolidayInput): HolidayInput {
   return { date, name, halfDay };
 }
 
+async function settleCalendar(scope: Scope, changed?: DateRange): Promise<void> {
+  await recountLeave(scope, changed);
+  scope.announce({ everyone: true });
+}
+
 export async function listHolidays(
   scope: OrgScope,
   { year, cursor, limit }: PageQuery & { year?: number },
@@ -69,7 +74,7 @@ export async function addHoliday(scope: Scope, input: HolidayInput): Promise<Hol
   await refuseTwin(scope, holiday);
   await insertHolidays(scope, [holiday]);
   await recordAudit(scope, { action: 'holiday.added', targetId: holiday.id, targetName: holiday.name, after: input });
-  await recountLeave(scope, day(holiday.date));
+  await settleCalendar(scope, day(holiday.date));
   return holiday;
 }
 
@@ -85,7 +90,7 @@ export async function editHoliday(scope: Scope, id: string, changes: Partial<Hol
     before: factsOf(before),
     after: factsOf(holiday),
   });
-  for (const date of new Set([before.date, holiday.date])) await recountLeave(scope, day(date));
+  for (const date of new Set([before.date, holiday.date])) await settleCalendar(scope, day(date));
   return holiday;
 }
 
@@ -98,7 +103,7 @@ export async function removeHoliday(scope: Scope, id: string): Promise<void> {
     targetName: holiday.name,
     before: factsOf(holiday),
   });
-  await recountLeave(scope, day(holiday.date));
+  await settleCalendar(scope, day(holiday.date));
 }
 
 export async function addTurkishHolidays(scope: Scope, year: number): Promise<Holiday[]> {
@@ -110,7 +115,7 @@ export async function addTurkishHolidays(scope: Scope, year: number): Promise<Ho
   const added = missing.map((holiday) => ({ id: newId(), orgId: scope.org.id, ...holiday }));
   await insertHolidays(scope, added);
   await recordAudit(scope, { action: 'holidays.imported', after: { year, holidays: added.length } });
-  await recountLeave(scope, datesOfYear(year));
+  await settleCalendar(scope, datesOfYear(year));
   return added;
 }
 
@@ -127,6 +132,6 @@ export async function saveSettings(scope: Scope, input: WorkSettings): Promise<W
   await recordAudit(scope, { action: 'settings.changed', before, after });
   // The scope still holds the week that the transaction began with.
   if (before.countedWeekdays.join() !== after.countedWeekdays.join())
-    await recountLeave({ ...scope, org: { ...scope.org, ...after } });
+    await settleCalendar({ ...scope, org: { ...scope.org, ...after } });
   return settings;
 }

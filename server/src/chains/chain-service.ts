@@ -111,6 +111,7 @@ async function addVersion(scope: Scope, chain: StoredChain, steps: StepRule[]): 
       after: { kind: chain.kind, ...after },
     }),
   ]);
+  scope.announce({ everyone: true });
 }
 
 export async function saveChain(

@@ -4,9 +4,7 @@ import type { Logger } from 'pino';
 import type { SendQuery } from './connection';
 import type { Announcement } from './scope';
 
-export interface OrgAnnouncement extends Required<Announcement> {
-  orgId: string;
-}
+export type OrgAnnouncement = Announcement & Required<Pick<Announcement, 'forms' | 'userIds'>> & { orgId: string };
 
 /** `null` means that anything may have been missed. A form with a large audience can arrive in several parts. */
 export type AnnouncementListener = (announcement: OrgAnnouncement | null) => void;
@@ -120,5 +118,6 @@ function splitToFit(orgId: string, announcements: Announcement[]): OrgAnnounceme
   for (const userId of new Set(announcements.flatMap(({ userIds = [] }) => userIds))) {
     partWithRoom(1).userIds.push(userId);
   }
+  if (announcements.some(({ everyone }) => everyone)) partWithRoom(1).everyone = true;
   return parts;
 }

@@ -26,6 +26,8 @@ export interface Announcement {
   forms?: { id: string; audience: string[] }[];
   /** People with a new notification, changed rights or an ended sign-in: their streams look again. */
   userIds?: string[];
+  /** What anyone's next request depends on has changed: the calendar, many entitlements, or who approves. */
+  everyone?: boolean;
 }
 
 /** One transaction inside one organisation. Jobs and the command line work in this. */

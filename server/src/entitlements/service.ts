@@ -76,8 +76,10 @@ export async function fillEntitlements(
   { annualEntitled, reason }: EntitlementInput,
 ): Promise<{ people: number }> {
   const people = await insertWhereMissing(scope, year, annualEntitled);
-  if (people > 0)
+  if (people > 0) {
     await recordAudit(scope, { action: 'entitlements.filled', reason, after: { year, annualEntitled, people } });
+    scope.announce({ everyone: true });
+  }
   return { people };
 }
 
@@ -95,7 +97,9 @@ export async function openYear(scope: Scope, year: number, options: OpeningOptio
   requireNear(scope, year);
   const opening = await applyOpening(scope, year, options);
   const { copied, carriedPeople, carriedDays } = opening;
-  if (copied + carriedPeople > 0)
+  if (copied + carriedPeople > 0) {
     await recordAudit(scope, { action: 'year.opened', after: { year, copied, carriedPeople, carriedDays } });
+    scope.announce({ everyone: true });
+  }
   return opening;
 }

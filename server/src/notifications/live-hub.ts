@@ -34,7 +34,7 @@ export class LiveHub {
     }
     for (const stream of streams) {
       const { id, roles } = stream.caller;
-      if (people.has(id)) stream.personChanged();
+      if (announcement.everyone || people.has(id)) stream.personChanged();
       formsByFollower.get(id)?.forEach((formId) => stream.formChanged(formId, true));
       if (roles.includes('admin')) announcement.forms.forEach((form) => stream.formChanged(form.id, false));
     }

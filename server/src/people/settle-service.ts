@@ -73,5 +73,8 @@ export async function settlePeople(scope: Scope, changes: PersonChange[]): Promi
   // Outsiders first, so that no form is routed to one of them in between.
   await markOutsiders(scope, idsWhere(opensAccount));
   await rerouteWaitingForms(scope, [...idsWhere(changesRouting), ...uncovered]);
-  scope.announce({ userIds: [...idsWhere(({ before }) => before !== null), ...uncovered] });
+  scope.announce({
+    userIds: [...idsWhere(({ before }) => before !== null), ...uncovered],
+    everyone: changes.some(changesRouting),
+  });
 }

@@ -93,6 +93,7 @@ export async function updateUnit(scope: Scope, id: string, edit: UnitEdit): Prom
     before: factsOf(before),
     after: factsOf(after),
   });
+  scope.announce({ everyone: true });
   return after;
 }
 
