@@ -239,3 +239,12 @@ test('approved leave that a new holiday touches is flagged, and recounted', asyn
   await expect(shown(page, 'Needs a recount')).toHaveCount(0);
   expect(await usedDaysOf(deniz, nextYear)).toBe(1);
 });
+
+test('in a firm without HR, the owner is told that the second step is theirs too', async ({ newCompany, signIn }) => {
+  const company = await newCompany({ people: { baker: { manager: 'admin', entitled: 10 } } });
+  const { id } = await createLeave(company, company.people.baker);
+  const page = await signIn(company.people.admin, { path: `/form/${id}` });
+
+  await decideInApp(page, 'Approve');
+  await expect(shown(page, 'The next step is waiting for you too.')).toBeVisible();
+});

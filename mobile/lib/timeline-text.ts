@@ -69,6 +69,7 @@ export function changeLines(t: TFunction, format: Formats, { detail }: TimelineE
 }
 
 /** Where a form went after a decision; empty when it waits on nobody. */
-export function doneText(t: TFunction, { currentApprovers: approvers }: FormView): string {
+export function doneText(t: TFunction, { currentApprovers: approvers, allowedActions }: FormView): string {
+  if (allowedActions.includes('approve')) return t('decision.yoursAgain');
   return approvers.length > 0 ? t('decision.nowWith', { names: stepApprovers(t, { approvers, skipped: false }) }) : '';
 }

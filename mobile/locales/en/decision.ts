@@ -36,6 +36,7 @@ export const decision = {
     correct: 'You corrected the leave',
   },
   nowWith: 'It is now with {{names}}.',
+  yoursAgain: 'The next step is waiting for you too.',
   comment: 'Comment',
   optionalComment: 'Comment (optional)',
   reason: 'Reason',

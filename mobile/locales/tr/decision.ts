@@ -39,6 +39,7 @@ export const decision: Wording<typeof en.decision> = {
     correct: 'İzni düzelttiniz',
   },
   nowWith: 'Sıradaki onaycı: {{names}}',
+  yoursAgain: 'Sıradaki adım da sizin onayınızı bekliyor.',
   comment: 'Yorum',
   optionalComment: 'Yorum (isteğe bağlı)',
   reason: 'Gerekçe',
