@@ -49,7 +49,10 @@ export async function* readArchive(path: string): AsyncGenerator<Entry> {
   });
   parser.on('error', (error) => (fault ??= error));
 
-  for await (const chunk of createReadStream(path).compose(createGunzip({ chunkSize: 1 << 18 }))) {
+  // The loop reads the gunzip itself, which gets the file's errors too. `compose` loses those after the last byte.
+  const unzipped = createGunzip({ chunkSize: 1 << 18 });
+  pipeline(createReadStream(path), unzipped).catch(() => undefined);
+  for await (const chunk of unzipped) {
     parser.write(chunk);
     if (fault) throw fault;
     yield* finished.splice(0);
