@@ -40,6 +40,8 @@ beforeEach(async () => {
 const incomingFolder = () => join(server.services.settings.DATA_DIR, 'incoming');
 const incoming = () => readdir(incomingFolder()).catch(() => []);
 const upload = async (...file) => (await tryUpload(people.ada, draft, ...file)).result;
+const sendRaw = async (init) =>
+  (await people.ada.fetch(`/forms/${draft.id}/attachments`, { method: 'POST', ...init })).json();
 const download = (person, { id }) => person.send(attachmentEndpoints.download, { params: { id } });
 const tryDelete = (person, { id }) => person.attempt(attachmentEndpoints.remove, { params: { id } });
 const submit = async () => decideOn(people.ada, await readForm(people.ada, draft), 'submit');
@@ -132,19 +134,22 @@ describe('uploading', () => {
     twoFiles.append('file', new Blob([samplePdf()]), 'b.pdf');
     const textOnly = new FormData();
     textOnly.append('file', 'text');
-    const send = (init) => people.ada.fetch(`/forms/${draft.id}/attachments`, { method: 'POST', ...init });
-    const multipart = (boundary) => ({ 'content-type': `multipart/form-data${boundary}` });
-    const unfinished = '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.4 and';
+    const noBoundary = { body: 'x', headers: { 'content-type': 'multipart/form-data' } };
 
-    for (const init of [
-      {},
-      { body: '{}' },
-      { body: twoFiles },
-      { body: textOnly },
-      { body: 'x', headers: multipart('') },
-      { body: unfinished, headers: multipart('; boundary=b') },
-    ]) {
-      expect(await (await send(init)).json()).toMatchObject({ code: 'invalid' });
+    for (const init of [{}, { body: '{}' }, { body: twoFiles }, { body: textOnly }, noBoundary]) {
+      expect(await sendRaw(init)).toMatchObject({ code: 'invalid' });
+    }
+    await expectNothingKept();
+  });
+
+  it('refuses a body that ends early, wherever it ends', { timeout: 60_000 }, async () => {
+    const part = (disposition, value) => `--b\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n${value}\r\n`;
+    const whole = part('name="file"; filename="a.pdf"', '%PDF-1.4 and more') + part('name="name"', 'b.pdf');
+    const headers = { 'content-type': 'multipart/form-data; boundary=b' };
+
+    for (let length = 0; length <= whole.length; length++) {
+      const body = whole.slice(0, length);
+      expect(await sendRaw({ body, headers }), JSON.stringify(body)).toMatchObject({ code: 'invalid' });
     }
     await expectNothingKept();
   });

@@ -61,6 +61,15 @@ describe.for([
     expect(await incoming()).toEqual([]);
   });
 
+  it('fails, and keeps nothing, when the file that arrived cannot be read again', { timeout: 20_000 }, async () => {
+    const kept = store.receive(Readable.from([randomBytes(1000)]), async (file) => {
+      await rm(file.path);
+      await file.keepAs(fileKey(orgId, 'gone'));
+    });
+    await expect(kept).rejects.toMatchObject({ code: 'ENOENT' });
+    expect(await keysOf(orgId)).toEqual([]);
+  });
+
   it('names a full disk', async () => {
     const full = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
     await expect(store.put(fileKey(orgId, 'big'), breaksOff(full))).rejects.toMatchObject({
