@@ -143,6 +143,25 @@ describe('XLSX', () => {
     expect((await read(file)).badRows).toEqual([{ row: 2, code: 'spreadsheet_error', value: '#N/A' }]);
   });
 
+  it('refuses one in which damage has turned 14 days into 15', async () => {
+    const file = Buffer.from(zipSync(unzipSync(await workbook([headings, ['1', 'A', null, 14]])), { level: 0 }));
+    expect(await peopleIn(file)).toMatchObject([{ annualEntitled: 14 }]);
+    file.write('<v>15</v>', file.indexOf('<v>14</v>'));
+    expect(await failureOf(file)).toEqual({ reason: 'unreadable' });
+  });
+
+  it('refuses one of too many parts, or that unpacks to more than it states', async () => {
+    const many = Object.fromEntries(Array.from({ length: 2001 }, (_, n) => [`${n}.xml`, new Uint8Array()]));
+    expect(await failureOf(zipSync(many))).toEqual({ reason: 'too_large' });
+
+    const file = Buffer.from(await editedWorkbook([headings, ['1', 'A']], (xml) => xml));
+    const statedSizeAt = file.lastIndexOf('xl/worksheets/sheet1.xml') - 22;
+    file.writeUInt32LE(10, statedSizeAt);
+    expect(await failureOf(file)).toEqual({ reason: 'unreadable' });
+    file.writeUInt32LE(2 ** 30, statedSizeAt);
+    expect(await failureOf(file)).toEqual({ reason: 'too_large' });
+  });
+
   it('refuses one that breaks off, or that a far cell would blow up', async () => {
     expect(await failureOf((await workbook([headings])).subarray(0, 900))).toEqual({ reason: 'unreadable' });
     const farCell = '<row r="900000"><c r="XFD900000"><v>1</v></c></row></sheetData>';

@@ -1,5 +1,5 @@
 import { type ImportColumns, Refusal } from '@hr-approval/core';
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { type FileEntry, Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipWriter } from '@zip.js/zip.js';
 import readWorkbook from 'read-excel-file/node';
 
 import { importFailed } from './failure';
@@ -7,21 +7,28 @@ import { findHeadingRow } from './headings';
 import { isFilled, lastRowNumber, requireRowLimit, type Table, type TableRow } from './table';
 
 const maxUnpackedBytes = 200 * 1024 * 1024;
+const maxParts = 2000;
 /** Rows times columns, empty ones included, since the reader fills in every gap. */
 const maxCells = 20_000_000;
 
-function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
-  const isXml = ({ name }: { name: string }): boolean => /\.(xml|rels)$/.test(name);
-  let unpackedBytes = 0;
+/** The workbook's XML parts, by name. */
+async function unpack(bytes: Uint8Array): Promise<Map<string, string>> {
+  // Some programs write untidy headers. The checksums are what stops a damaged byte reading as another name or number.
+  const reader = new ZipReader(new Uint8ArrayReader(bytes), { strictness: 'tolerant', checkCrc32: true });
+  const files: FileEntry[] = [];
+  let [partCount, unpackedBytes] = [0, 0];
   // This pass reads only the index, so an outsize workbook is refused before anything is inflated.
-  unzipSync(bytes, {
-    filter: (entry) => {
-      if (isXml(entry)) unpackedBytes += Math.max(entry.originalSize, entry.size);
-      return false;
-    },
-  });
-  if (unpackedBytes > maxUnpackedBytes) throw importFailed({ reason: 'too_large' });
-  return unzipSync(bytes, { filter: isXml });
+  for await (const entry of reader.getEntriesGenerator()) {
+    if (!entry.directory && /\.(xml|rels)$/.test(entry.filename)) {
+      files.push(entry);
+      unpackedBytes += entry.uncompressedSize;
+    }
+    if (++partCount > maxParts || unpackedBytes > maxUnpackedBytes) throw importFailed({ reason: 'too_large' });
+  }
+
+  const parts = new Map<string, string>();
+  for (const file of files) parts.set(file.filename, new TextDecoder().decode(await file.arrayBuffer()));
+  return parts;
 }
 
 function attribute(tag: string, name: string): string | undefined {
@@ -67,20 +74,22 @@ function measure(sheetXml: string): { cells: number; filledRows: number } {
   return { cells: lastRow > lastRowNumber ? Infinity : lastRow + lastFilledRow * lastColumn, filledRows };
 }
 
-function prepare(bytes: Uint8Array): Buffer {
-  const parts = unpack(bytes);
-  const padding = paddingByStyle(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+async function prepare(bytes: Uint8Array): Promise<Buffer> {
+  const parts = await unpack(bytes);
+  const padding = paddingByStyle(parts.get('xl/styles.xml') ?? '');
+  const packer = new ZipWriter(new Uint8ArrayWriter(), { level: 0, dataDescriptor: false });
   let cells = 0;
-  for (const [name, part] of Object.entries(parts)) {
-    const xml = strFromU8(part);
-    if (!xml.includes('sheetData')) continue;
-    const size = measure(xml);
-    requireRowLimit(size.filledRows, 0);
-    cells += size.cells;
-    if (cells > maxCells) throw importFailed({ reason: 'too_large' });
-    parts[name] = Buffer.from(withTextAsShown(xml, padding));
+  for (const [name, xml] of parts) {
+    const isSheet = xml.includes('sheetData');
+    if (isSheet) {
+      const size = measure(xml);
+      requireRowLimit(size.filledRows, 0);
+      cells += size.cells;
+      if (cells > maxCells) throw importFailed({ reason: 'too_large' });
+    }
+    await packer.add(name, new Uint8ArrayReader(Buffer.from(isSheet ? withTextAsShown(xml, padding) : xml)));
   }
-  const packed = zipSync(parts, { level: 0 });
+  const packed = await packer.close();
   return Buffer.from(packed.buffer, packed.byteOffset, packed.length);
 }
 
@@ -95,7 +104,7 @@ function filledRowsOf(data: unknown[][]): TableRow[] {
 export async function readXlsx(bytes: Uint8Array, columns: ImportColumns): Promise<Table> {
   let sheets;
   try {
-    sheets = await readWorkbook(prepare(bytes));
+    sheets = await readWorkbook(await prepare(bytes));
   } catch (error) {
     throw error instanceof Refusal ? error : importFailed({ reason: 'unreadable' });
   }
