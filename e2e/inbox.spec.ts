@@ -51,6 +51,19 @@ test('a row has enough to decide on, and is approved in two taps', async ({ newC
   expect(await readForm(deniz, form)).toMatchObject({ status: 'pending', currentStepOrder: 2 });
 });
 
+test('a row says at once that a colleague has asked for the same days', async ({ newCompany, signIn }) => {
+  const company = await newCompany({ people: widerTeam });
+  const { deniz, emre, murat } = company.people;
+  await createLeave(company, deniz, { endDate: springDay(2) });
+  const page = await signIn(murat);
+  const waiting = inboxRows(page).filter({ hasText: 'Deniz Aksoy' });
+  await expect(waiting).toContainText('Nobody else away');
+
+  await createLeave(company, emre);
+  await expect(waiting).toContainText('1 more asking for these days');
+  await expect(waiting).not.toContainText('Nobody else away');
+});
+
 test('what has started or has waited long comes first, and says why', async ({ newCompany, server, signIn }) => {
   const company = await newCompany({ people: widerTeam });
   const { deniz, emre, isik, murat } = company.people;

@@ -108,7 +108,27 @@ describe('a leave request', () => {
     expect(raw.teamAbsences).toEqual([
       { userId: peer.id, displayName: 'Peer', startDate: '2027-01-28', endDate: '2027-02-02', status: 'approved' },
     ]);
-    expect(await inboxOf(boss)).toMatchObject([{ teamAway: 1, urgency: 'started' }]);
+    expect(await inboxOf(boss)).toMatchObject([{ teamAway: 1, teamAsked: 0, urgency: 'started' }]);
+  });
+
+  test('counts on its row each colleague who has asked for any of its days, at whatever step', async () => {
+    const { company, worker, peer, boss, hr } = await firm();
+    const form = await askLeave(company, worker, '2027-04-05', '2027-04-09');
+    const team = async () => {
+      const { teamAway, teamAsked } = (await inboxOf(boss)).find(({ id }) => id === form.id)!;
+      return { away: teamAway, asked: teamAsked };
+    };
+    await askLeave(company, peer, '2027-04-12');
+    expect(await team()).toEqual({ away: 0, asked: 0 });
+
+    const monday = await approveBy(await askLeave(company, peer, '2027-04-05'), boss);
+    expect(await team()).toEqual({ away: 0, asked: 1 });
+    const friday = await askLeave(company, peer, '2027-04-09');
+    expect(await team()).toEqual({ away: 0, asked: 1 });
+    await approveBy(monday, hr);
+    expect(await team()).toEqual({ away: 1, asked: 1 });
+    await decideOn(peer, friday, 'withdraw');
+    expect(await team()).toEqual({ away: 1, asked: 0 });
   });
 });
 

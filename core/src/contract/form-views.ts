@@ -70,9 +70,10 @@ export type FormHeader = z.infer<typeof formHeaderSchema>;
 /** Rows leave the free text (`reason`, `description`) empty. */
 export const formRowSchema = formHeaderSchema
   .extend({
-    /** Inbox only: annual days left if this is approved, and how many of the team are away during it. */
+    /** Inbox only: annual days left if this is approved, and how many others in the team are away or have asked. */
     balanceAfter: z.number().nullable(),
     teamAway: z.int().nullable(),
+    teamAsked: z.int().nullable(),
     /** "Decided by me" only. */
     myDecision: z.object({ action: z.enum(decisionActions), at: instantSchema }).nullable(),
     /** "All forms" only. */

@@ -106,8 +106,8 @@ export function rowOf(
   today: CalendarDate,
   outlook: LeaveOutlook = noOutlook,
 ): FormRow {
-  const { balanceAfter, teamAway, overdraws } = outlook;
-  return Object.assign(headerOf(form, reader, today, overdraws), { balanceAfter, teamAway, myDecision: null });
+  const { overdraws, ...figures } = outlook;
+  return Object.assign(headerOf(form, reader, today, overdraws), figures, { myDecision: null });
 }
 
 function effectsOf({ content, charges, closedAt }: FormState, facts: FormFacts): BalanceEffect[] {

@@ -1,4 +1,4 @@
-import type { Absence } from '@hr-approval/core';
+import { countTeam, type LeaveOutlook } from '@hr-approval/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,23 +20,17 @@ export function Fact({ icon, text, tone }: { icon: IconName; text: string; tone?
   );
 }
 
-function figuresOf(form: KnownForm): { balanceAfter: number | null; teamAway: number | null; teamAsked?: number } {
+function figuresOf(form: KnownForm): Omit<LeaveOutlook, 'overdraws'> {
   if (!('timeline' in form)) return form;
   const left = form.balances.flatMap(({ after }) => after ?? []);
-  const people = (status: Absence['status']): number =>
-    new Set(form.teamAbsences.filter((absence) => absence.status === status).map(({ userId }) => userId)).size;
-  return {
-    balanceAfter: left.length > 0 ? Math.min(...left) : null,
-    teamAway: people('approved'),
-    teamAsked: people('pending'),
-  };
+  return { balanceAfter: left.length > 0 ? Math.min(...left) : null, ...countTeam(form.teamAbsences) };
 }
 
 /** What an approver weighs: the balance afterwards, the team, and whatever is unusual. */
 export function DecisionFacts({ form, children }: { form: KnownForm; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { balanceAfter, teamAway, teamAsked = 0 } = figuresOf(form);
+  const { balanceAfter, teamAway, teamAsked } = figuresOf(form);
   const short = balanceAfter !== null && balanceAfter < 0;
   const flags = form.flags.filter((flag) => flag === 'backdated' || (flag === 'overdraws' && !short));
   return (
@@ -48,14 +42,11 @@ export function DecisionFacts({ form, children }: { form: KnownForm; children?: 
           text={t(short ? 'detail.shortBy' : 'detail.leftAfter', { days: format.days(Math.abs(balanceAfter)) })}
         />
       )}
-      {form.kind === 'leave' && teamAway !== null && (
-        <Fact
-          icon="people-outline"
-          tone={teamAway > 0 ? 'warning' : undefined}
-          text={teamAway > 0 ? t('detail.teamAway', { count: teamAway }) : t('detail.noneAway')}
-        />
+      {form.kind === 'leave' && teamAway === 0 && !teamAsked && (
+        <Fact icon="people-outline" text={t('detail.noneAway')} />
       )}
-      {teamAsked > 0 && <Fact icon="hourglass-empty" text={t('detail.teamAsked', { count: teamAsked })} />}
+      {!!teamAway && <Fact icon="people-outline" tone="warning" text={t('detail.teamAway', { count: teamAway })} />}
+      {!!teamAsked && <Fact icon="hourglass-empty" tone="warning" text={t('detail.teamAsked', { count: teamAsked })} />}
       {flags.map((flag) => (
         <Fact key={flag} icon="warning-amber" tone="warning" text={t(`detail.flag.${flag}`)} />
       ))}

@@ -79,7 +79,7 @@ export function BulkApproval({ rows, listed, onApproved, onClose }: BulkApproval
   );
 }
 
-/** Each row counts only leave that is approved already, so none of them shows what the others add. */
+/** A row speaks of its own team; this adds up the selection, across teams. */
 function Overlap({ rows }: { rows: FormRow[] }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();

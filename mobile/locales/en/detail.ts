@@ -14,7 +14,7 @@ export const detail = {
   leftAfter: '{{days}} left after',
   shortBy: '{{days}} over the balance',
   teamAway: '{{count}} of the team away',
-  teamAsked: '{{count}} asking for the same days',
+  teamAsked: '{{count}} more asking for these days',
   raisedBy: 'Raised by',
   resubmitted: 'Sent again after a return',
   noneAway: 'Nobody else away',

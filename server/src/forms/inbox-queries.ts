@@ -1,4 +1,4 @@
-import type { CalendarDate, Charges, Counts, FormListQuery } from '@hr-approval/core';
+import type { Absence, CalendarDate, Charges, Counts, FormListQuery } from '@hr-approval/core';
 import { type RawBuilder, sql } from 'kysely';
 
 import { wideRows } from '../db/json';
@@ -20,7 +20,13 @@ export interface InboxIndex {
   /** The stamp differs after any write to the form's row. */
   forms: [id: string, stamp: string][];
   balances: [userId: string, year: string, annualEntitled: string, annualUsed: string][];
-  absences: [teamId: string, userId: string, startDate: CalendarDate, endDate: CalendarDate][];
+  absences: [
+    teamId: string,
+    userId: string,
+    startDate: CalendarDate,
+    endDate: CalendarDate,
+    status: Absence['status'],
+  ][];
 }
 
 export function parseIndex(text: string): InboxIndex {
@@ -52,10 +58,10 @@ export async function inboxIndex(scope: Scope, query: FormListQuery, after?: [Ca
         from (select requester_id, min(start_date) as first, max(end_date) as last from page group by 1) p,
           lateral (select * from leave_balances where user_id = p.requester_id
             and year between date_part('year', first)::int and date_part('year', last)::int offset 0) b), ';',
-      (select string_agg(concat_ws(' ', p.team_id, requester_id, start_date, end_date), ',')
+      (select string_agg(concat_ws(' ', p.team_id, requester_id, start_date, end_date, status), ',')
         from (select team_id, min(start_date) as first, max(end_date) as last from page group by 1) p,
-          lateral (select requester_id, start_date, end_date from forms
-            where team_id = p.team_id and status = 'approved' and end_date >= first and start_date <= last offset 0) a)
+          lateral (select requester_id, start_date, end_date, status from forms
+            where team_id = p.team_id and end_date >= first and start_date <= last offset 0) a)
     ) as index`.execute(scope.db);
   return rows[0]!.index;
 }

@@ -6,6 +6,7 @@ import {
   idSchema,
   type LeaveOutlook,
   leaveOutlook,
+  noOutlook,
   type Page,
   rowOf,
 } from '@hr-approval/core';
@@ -61,8 +62,10 @@ function groupBy<Row extends [string, ...unknown[]], Item>(
   return groups;
 }
 
+const outlookFigures = Object.keys(noOutlook) as (keyof LeaveOutlook)[];
+
 function sameOutlook(a: LeaveOutlook, b: LeaveOutlook): boolean {
-  return a.balanceAfter === b.balanceAfter && a.teamAway === b.teamAway && a.overdraws === b.overdraws;
+  return outlookFigures.every((figure) => a[figure] === b[figure]);
 }
 
 type InboxPage = Encoded<Page<FormRow>>;
@@ -73,16 +76,16 @@ async function pageOf(scope: Scope, reader: string, index: InboxIndex, limit: nu
     annualEntitled: Number(entitled),
     annualUsed: Number(used),
   }));
-  const absences = groupBy(index.absences, ([, userId, startDate, endDate]) => ({ userId, startDate, endDate }));
+  const absences = groupBy(index.absences, ([, userId, startDate, endDate, status]) => ({
+    userId,
+    startDate,
+    endDate,
+    status,
+  }));
 
   const encode = (entry: Remembered): Encoded<FormRow> => {
     const { form, days, sent } = entry;
-    const outlook = leaveOutlook(
-      form.content,
-      days,
-      balances.get(form.requesterId) ?? [],
-      absences.get(form.teamId) ?? [],
-    );
+    const outlook = leaveOutlook(form, days, balances.get(form.requesterId) ?? [], absences.get(form.teamId) ?? []);
     if (sent?.reader === reader && sameOutlook(sent.outlook, outlook)) return sent.row;
     entry.sent = { reader, outlook, row: Encoded.of(rowOf(form, scope.caller, scope.today, outlook)) };
     return entry.sent.row;
