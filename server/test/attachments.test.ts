@@ -142,7 +142,7 @@ describe('uploading', () => {
     await expectNothingKept();
   });
 
-  it('refuses a body that ends early, wherever it ends', { timeout: 60_000 }, async () => {
+  it('refuses a body that ends early, wherever it ends', async () => {
     const part = (disposition, value) => `--b\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n${value}\r\n`;
     const whole = part('name="file"; filename="a.pdf"', '%PDF-1.4 and more') + part('name="name"', 'b.pdf');
     const headers = { 'content-type': 'multipart/form-data; boundary=b' };

@@ -157,7 +157,7 @@ describe('restoring', () => {
     const bytes = readFileSync(backupFile);
     const flipped = (at: number) => Buffer.from(bytes).fill(bytes.at(at)! ^ 1, at, at + 1);
     const ends = [bytes.subarray(0, bytes.length >> 1), bytes.subarray(0, -4), Buffer.alloc(0), Buffer.from('id,name')];
-    for (const damaged of [flipped(200), flipped(bytes.length >> 1), flipped(bytes.length - 6), ...ends]) {
+    for (const damaged of [flipped(0), flipped(bytes.length >> 1), flipped(bytes.length - 6), ...ends]) {
       const path = newPath();
       writeFileSync(path, damaged);
       await expect(checkBackup(path)).rejects.toThrow('is damaged, cut short, or not a backup');

@@ -61,7 +61,7 @@ describe.for([
     expect(await incoming()).toEqual([]);
   });
 
-  it('fails, and keeps nothing, when the file that arrived cannot be read again', { timeout: 20_000 }, async () => {
+  it('fails, and keeps nothing, when the file that arrived cannot be read again', async () => {
     const kept = store.receive(Readable.from([randomBytes(1000)]), async (file) => {
       await rm(file.path);
       await file.keepAs(fileKey(orgId, 'gone'));
