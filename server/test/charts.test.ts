@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { formEndpoints, peopleEndpoints as api, unitEndpoints } from '@hr-approval/core';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { ProblemError, startTestServer } from './support';
@@ -139,6 +140,24 @@ describe('units', () => {
       items: [{ name: 'Dock', headCount: 2, waitingForms: 1, subUnits: 0 }],
     });
     await refused(level(randomUUID()), 'not_found');
+  });
+
+  it('gives the same counts of forms for a unit of many people', async () => {
+    const { admin, units, intern, lead, peer, askForLeave, transact } = await setUp();
+    for (const person of [intern, lead, peer]) await askForLeave(person);
+    await transact(({ db, org }) =>
+      sql`
+        insert into users (org_id, id, display_name, name_key, sort_key, login, login_key, unit_id)
+        select ${org.id}, gen_random_uuid(), n, n, n, n, n, ${units.Dock} from generate_series(1, 600) n`.execute(db),
+    );
+    const level = async (parentId) => rows(await admin.call(unitEndpoints.level, { query: { parentId } }));
+
+    expect(await level()).toEqual([
+      ['Archive', 0, 0],
+      ['Office', 1, 1],
+      ['Works', 604, 2],
+    ]);
+    expect(await level(units.Depot)).toEqual([['Dock', 602, 1]]);
   });
 
   it('keeps head counts true as people join, move and leave', async () => {
